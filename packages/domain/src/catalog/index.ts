@@ -1,0 +1,2 @@
+export * from './catalog-project';
+export * from './toy-template';

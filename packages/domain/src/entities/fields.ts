@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+export const MIN_QUANTITY = 1;
+export const MAX_QUANTITY = 999;
+export const MAX_NAME_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 500;
+
+// PostgreSQL cannot store U+0000 or an unpaired surrogate in text or jsonb.
+const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+
+/** Returns a schema for storable text of at most `maxLength` code points. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine((text) => [...text].length <= maxLength, `must have at most ${maxLength} characters`)
+    .refine(
+      (text) => !UNSTORABLE_CHARACTER.test(text),
+      'must not contain U+0000 or an unpaired surrogate',
+    );
+}
+
+export const idSchema = z.uuid().toLowerCase();
+export const slugSchema = z
+  .string()
+  .max(80)
+  .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .refine((timestamp) => Date.parse(timestamp) >= 0, 'must not be earlier than 1970');
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1);
+export const quantitySchema = z.int().min(MIN_QUANTITY).max(MAX_QUANTITY);
+export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+
+export const categorySchema = z.enum([
+  'craft',
+  'household',
+  'electronic',
+  'mechanical',
+  'toy_part',
+  'fastener',
+  'other',
+]);
+export type Category = z.infer<typeof categorySchema>;
+
+export const conditionSchema = z.enum(['good', 'worn', 'damaged']);
+export type Condition = z.infer<typeof conditionSchema>;
