@@ -1,0 +1,93 @@
+import { defineMaterials } from '../material';
+
+export const electronicMaterials = defineMaterials('electronic', [
+  {
+    id: 'battery-aa',
+    name: 'AA battery',
+    pluralName: 'AA batteries',
+    synonyms: ['aa', 'aa cell', 'double a', 'double a battery', 'battery aa', 'lr6'],
+    hazardTags: ['battery'],
+  },
+  {
+    id: 'battery-aaa',
+    name: 'AAA battery',
+    pluralName: 'AAA batteries',
+    synonyms: ['aaa', 'aaa cell', 'triple a', 'triple a battery', 'battery aaa', 'lr03'],
+    hazardTags: ['battery'],
+  },
+  {
+    id: 'battery-holder',
+    name: 'battery holder',
+    synonyms: [
+      'battery box',
+      'battery case',
+      'battery compartment',
+      'aa holder',
+      'aa battery holder',
+      'aaa holder',
+      'aaa battery holder',
+      'aa battery box',
+    ],
+  },
+  {
+    id: 'dc-motor',
+    name: 'motor',
+    synonyms: ['dc motor', 'toy motor', 'hobby motor', 'electric motor'],
+  },
+  {
+    id: 'wire',
+    name: 'wire',
+    synonyms: [
+      'jumper wire',
+      'hookup wire',
+      'electric wire',
+      'electrical wire',
+      'insulated wire',
+      'alligator clip',
+      'alligator lead',
+      'alligator clip wire',
+      'crocodile clip',
+      'crocodile lead',
+      'test lead',
+    ],
+  },
+  {
+    id: 'led',
+    name: 'LED',
+    synonyms: ['led light', 'led bulb', 'light emitting diode'],
+    hazardTags: ['small_part'],
+  },
+  {
+    id: 'light-bulb',
+    name: 'small light bulb',
+    synonyms: ['light bulb', 'bulb', 'flashlight bulb', 'torch bulb'],
+    hazardTags: ['small_part'],
+  },
+  {
+    id: 'buzzer',
+    name: 'buzzer',
+    synonyms: ['beeper', 'piezo', 'piezo buzzer'],
+    hazardTags: ['small_part'],
+  },
+  {
+    id: 'switch',
+    name: 'switch',
+    pluralName: 'switches',
+    synonyms: [
+      'on off switch',
+      'slide switch',
+      'toggle switch',
+      'rocker switch',
+      'push button',
+      'push button switch',
+      'button switch',
+    ],
+    hazardTags: ['small_part'],
+  },
+  {
+    id: 'speaker',
+    name: 'speaker',
+    synonyms: ['loudspeaker', 'toy speaker'],
+    hazardTags: ['magnet'],
+  },
+]);
