@@ -1,6 +1,12 @@
+export * from './annotations';
+export * from './cords';
+export * from './effects';
 export * from './illustration';
 export * from './meshes';
 export * from './palette';
 export * from './points';
+export { markEffect, markNew } from './scene-metadata';
+export * from './sheets';
 export * from './surfaces';
+export * from './tape';
 export * from './transforms';

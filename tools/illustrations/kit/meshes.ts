@@ -6,6 +6,7 @@ import {
   MathUtils,
   Mesh,
   Path,
+  PlaneGeometry,
   Shape,
   SphereGeometry,
   TubeGeometry,
@@ -114,4 +115,11 @@ export function createRoundedBox(size: Point, surface: Surface, cornerRadius = 0
 export function createSphere(radius: number, surface: Surface): Mesh {
   const segmentCount = radius > 0.6 ? 40 : 16;
   return createMesh(new SphereGeometry(radius, segmentCount, segmentCount * 0.75), surface);
+}
+
+/** Creates a surface through a grid of points. All `rows` must have the same length. */
+export function createLoft(rows: readonly (readonly Point[])[], surface: Surface): Mesh {
+  const columnCount = rows[0]?.length ?? 0;
+  const geometry = new PlaneGeometry(1, 1, columnCount - 1, rows.length - 1);
+  return createCreasedMesh(geometry.setFromPoints(rows.flat().map(convertToVector)), surface);
 }

@@ -1,5 +1,5 @@
 export const palette = {
-  red: '#F2543F',
+  red: '#F55B47',
   orange: '#FF922E',
   yellow: '#FBC02D',
   green: '#3DBB61',
@@ -13,7 +13,7 @@ export const palette = {
   gray: '#8E94A8',
   charcoal: '#3B3D52',
   ink: '#221F47',
-  paper: '#FFFDF7',
+  paper: '#FFFEFC',
   cardboard: '#DDA265',
   cardboardDark: '#A9713A',
   wood: '#F0CD96',

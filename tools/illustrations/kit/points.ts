@@ -65,3 +65,34 @@ export function createSplinePoints(points: readonly Point[]): Point[] {
 export function listAdjacentPairs<Item>(items: readonly Item[]): [Item, Item][] {
   return items.slice(1).map((item, index) => [items[index] as Item, item]);
 }
+
+/**
+ * Samples a circle about `axis`, including both ends. Angles are in degrees and follow the
+ * right-hand rule: from +Y toward +Z about X, from +Z toward +X about Y, from +X toward +Y about Z.
+ */
+export function createRingPoints(
+  center: Point,
+  axis: Axis,
+  radius: number,
+  startAngle = 0,
+  endAngle = 360,
+): Point[] {
+  return createArcPoints(radius, startAngle, endAngle).map(([cosine, sine]) => {
+    const offsets: Record<Axis, Point> = {
+      x: [0, cosine, sine],
+      y: [sine, 0, cosine],
+      z: [cosine, sine, 0],
+    };
+    return addPoints(center, offsets[axis]);
+  });
+}
+
+/** Converts [x, z] points to 3D points at `height`. */
+export function convertToPoints(outline: readonly Point2[], height: number): Point[] {
+  return outline.map(([x, z]) => [x, height, z]);
+}
+
+/** Appends the first point, so that a polyline returns to its start. */
+export function closePath<Item>(points: readonly Item[]): Item[] {
+  return [...points, ...points.slice(0, 1)];
+}
