@@ -1,0 +1,18 @@
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns, for example, "1 part" or "3 parts". */
+export function formatCount(
+  count: number,
+  singularNoun: string,
+  pluralNoun = `${singularNoun}s`,
+): string {
+  return `${count} ${count === 1 ? singularNoun : pluralNoun}`;
+}
+
+/** Returns, for example, "cork, straw and string". */
+export function formatList(items: readonly string[], conjunction: 'and' | 'or' = 'and'): string {
+  if (items.length <= 1) return items.join('');
+  return `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
+}

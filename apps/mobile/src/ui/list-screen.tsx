@@ -1,0 +1,72 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useScreenPadding, useScreenStyles } from './screen';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from './tokens';
+
+const ITEM_GAP = 12;
+
+interface ListScreenProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'data' | 'keyExtractor' | 'numColumns'
+> {
+  /** Stays above the list. */
+  header: ReactNode;
+  /** Stays below the list and rises with the keyboard. */
+  footer?: ReactNode;
+  renderItem: (item: Item) => ReactElement;
+  /** Scrolls with the list, before the first item. */
+  listHeader?: ReactNode;
+  /** Scrolls with the list, after the last item. */
+  listFooter?: ReactNode;
+  /** Replaces the items when `data` is empty. */
+  emptyState?: ReactNode;
+}
+
+/** A screen whose content is a virtualized list or grid. */
+export function ListScreen<Item>({
+  header,
+  footer,
+  renderItem,
+  listHeader,
+  listFooter,
+  emptyState,
+  ...listProps
+}: ListScreenProps<Item>): ReactElement {
+  const styles = useScreenStyles();
+  const padding = useScreenPadding();
+  const { width } = useWindowDimensions();
+  const sideMargin = SCREEN_MARGIN + Math.max(0, width - MAX_CONTENT_WIDTH) / 2;
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.column, styles.header, { paddingTop: padding.top }]}>{header}</View>
+      <FlashList
+        {...listProps}
+        renderItem={({ item }) => <ListCell>{renderItem(item)}</ListCell>}
+        ListHeaderComponent={listHeader ? <ListCell>{listHeader}</ListCell> : null}
+        ListFooterComponent={listFooter ? <ListCell>{listFooter}</ListCell> : null}
+        ListEmptyComponent={emptyState ? <ListCell>{emptyState}</ListCell> : null}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{
+          paddingHorizontal: sideMargin - ITEM_GAP / 2,
+          paddingBottom: padding.bottom,
+        }}
+      />
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: padding.bottom - ITEM_GAP }}>
+          <View style={[styles.column, styles.footer, { paddingBottom: padding.bottom }]}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+function ListCell({ children }: { children: ReactNode }): ReactElement {
+  return <View style={{ padding: ITEM_GAP / 2, gap: ITEM_GAP }}>{children}</View>;
+}

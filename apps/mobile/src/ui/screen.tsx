@@ -1,0 +1,117 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook } from './theme';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, type Spacing } from './tokens';
+
+const MIN_EDGE_PADDING = 16;
+
+interface ScreenPadding {
+  top: number;
+  bottom: number;
+}
+
+/** Returns the padding that clears the status bar and, outside the tabs, the home indicator. */
+export function useScreenPadding(): ScreenPadding {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  return {
+    top: Math.max(insets.top + 8, MIN_EDGE_PADDING),
+    bottom: isAboveTabBar ? MIN_EDGE_PADDING : Math.max(insets.bottom + 4, MIN_EDGE_PADDING),
+  };
+}
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Stays above the scrolling content. With `hero`, it floats over the content instead. */
+  header?: ReactNode;
+  /** A full-width picture that starts behind the status bar and scrolls with the content. */
+  hero?: ReactNode;
+  /** Stays below the scrolling content and rises with the keyboard. */
+  footer?: ReactNode;
+  gap?: Spacing;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+}
+
+/** A scrolling screen that handles safe areas, the keyboard and the content width on tablets. */
+export function Screen({
+  children,
+  header,
+  hero,
+  footer,
+  gap = 16,
+  scrollRef,
+}: ScreenProps): ReactElement {
+  const styles = useScreenStyles();
+  const padding = useScreenPadding();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={styles.screen}>
+      <View
+        style={[
+          styles.column,
+          styles.header,
+          hero ? styles.floatingHeader : null,
+          { paddingTop: padding.top },
+        ]}
+      >
+        {header}
+      </View>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        tabIndex={0}
+        bottomOffset={(footer ? footerHeight : 0) + 2 * MIN_EDGE_PADDING}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
+        {hero}
+        <View
+          style={[
+            styles.column,
+            styles.content,
+            { gap, paddingTop: hero ? 20 : 4, paddingBottom: footer ? 16 : padding.bottom },
+          ]}
+        >
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: padding.bottom - MIN_EDGE_PADDING }}>
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.column, styles.footer, { paddingBottom: padding.bottom }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+export const useScreenStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  header: { gap: 12, paddingBottom: 8 },
+  floatingHeader: {
+    position: 'absolute',
+    zIndex: 1,
+    alignItems: 'flex-start',
+    pointerEvents: 'box-none',
+  },
+  scrollContent: { flexGrow: 1 },
+  content: { flexGrow: 1 },
+  footer: { gap: 8, paddingTop: 12, backgroundColor: colors.background },
+}));

@@ -1,0 +1,11 @@
+import { router, useNavigation } from 'expo-router';
+
+/** Returns the function that leaves this screen: once, and to Home when there is no history. */
+export function useGoBack(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (!navigation.isFocused()) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace('/');
+  };
+}
