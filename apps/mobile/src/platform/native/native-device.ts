@@ -1,0 +1,51 @@
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+} from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
+import { speak, stop } from 'expo-speech';
+import { Linking } from 'react-native';
+import type { Device } from '../device';
+
+// Slightly below the default rate, for young listeners.
+const SPEECH_RATE = 0.9;
+
+export function createNativeDevice(): Device {
+  return {
+    getRegionCode: () => getLocales()[0].regionCode,
+    openAppSettings: () => Linking.openSettings(),
+    openUrl: (url) => Linking.openURL(url),
+
+    playHaptic(pattern) {
+      const playback =
+        pattern === 'tap'
+          ? impactAsync(ImpactFeedbackStyle.Light)
+          : notificationAsync(NotificationFeedbackType.Success);
+      playback.catch(console.warn);
+    },
+
+    keepScreenAwake() {
+      const activation = activateKeepAwakeAsync().catch(console.warn);
+      return () => {
+        activation.then(() => deactivateKeepAwake()).catch(console.warn);
+      };
+    },
+
+    speakText(text, onEnd) {
+      speak(text, {
+        language: 'en',
+        rate: SPEECH_RATE,
+        onDone: onEnd,
+        onStopped: onEnd,
+        onError: onEnd,
+      });
+    },
+
+    stopSpeech() {
+      stop().catch(console.warn);
+    },
+  };
+}
