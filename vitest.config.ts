@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { projects: ['packages/domain', 'apps/server', 'dev', 'tools'] },
+  test: { projects: ['packages/domain', 'apps/server', 'apps/mobile', 'dev', 'tools'] },
 });

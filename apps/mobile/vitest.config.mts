@@ -1,0 +1,6 @@
+import { defineProject } from 'vitest/config';
+
+// Only the data layer runs in Vitest. Jest runs every test that needs React Native.
+export default defineProject({
+  test: { name: 'mobile-data', include: ['test/data/**/*.test.ts'], testTimeout: 30_000 },
+});
