@@ -1,0 +1,41 @@
+import { createCord, createDrop, palette, placeObject } from '../kit';
+import type { IllustrationRecord } from '../kit';
+import {
+  createBasin,
+  createBookStack,
+  createCloth,
+  createNeedle,
+  createSafetyGlasses,
+  createThreadSpool,
+  createTimer,
+  createTweezers,
+} from '../parts';
+import { showDiagonally, showFromAbove, showFromFront, showObjects } from './shared/arrangements';
+
+/** Scissors, tape, glue, ruler, pen and screwdriver use the picture of the material with their id. */
+export const illustrations: IllustrationRecord = {
+  water: () => showFromFront(createDrop([0, 3, 0], 3), createDrop([4.4, 6, 0], 1.1)),
+  basin: () =>
+    showObjects(createBasin({ length: 24, width: 20, color: palette.teal, waterLevel: 8 })),
+  timer: () => showFromFront(createTimer()),
+  books: () => showObjects(createBookStack({ count: 4 })),
+  tweezers: () => showDiagonally([createTweezers()], { thicknessScale: 1.7 }),
+  cloth: () => showFromAbove(createCloth({ color: palette.blue })),
+  'needle-and-thread': () =>
+    showFromFront(
+      createThreadSpool({ color: palette.teal }),
+      placeObject(createNeedle(), { position: [3, 3, 1], rotation: [0, 0, -105] }),
+      createCord(
+        [
+          [1, 2.8, 0.9],
+          [2.2, 3.8, 1.4],
+          [3, 5.4, 1.5],
+          [3.9, 5.35, 1],
+          [4.8, 4.6, 0.5],
+          [4.7, 3, 0.5],
+        ],
+        { color: palette.teal, radius: 0.08 },
+      ),
+    ),
+  'safety-glasses': () => showFromFront(createSafetyGlasses()),
+};

@@ -1,0 +1,64 @@
+import { Vector3 } from 'three';
+import type { Object3D } from 'three';
+import { createRange, createTube, palette, placeObject } from '../kit';
+import type { LengthOptions } from './finishes';
+import { createEllipsoid, createParametricMesh } from './solids';
+
+/** A smooth stone: `length` 3.6 (X), with a height of half its length. */
+export function createPebble({ length = 3.6, color = palette.gray }: LengthOptions = {}): Object3D {
+  const pebble = createParametricMesh(
+    (across, along) => {
+      const { x, y, z } = new Vector3().setFromSphericalCoords(
+        1,
+        Math.PI * (1 - along),
+        2 * Math.PI * across + Math.PI,
+      );
+      return [x / 2 + 0.05 * y * z, (1 + y * (1 - 0.2 * x)) / 4, 0.37 * z * (1 - 0.22 * x)];
+    },
+    color,
+    [32, 20],
+  );
+  return placeObject(pebble, { scale: length });
+}
+
+/** A stick along X, forked unless `hasBranches` is false: `length` 15, axis near y = 0.45. */
+export function createTwig({
+  length = 15,
+  color = palette.brown,
+  hasBranches = true,
+}: LengthOptions & { hasBranches?: boolean } = {}): Object3D {
+  const twig = createTube(
+    createRange(-length / 2, length / 2, 6).map((x, index) => [
+      x,
+      0.45,
+      index % 2 === 0 ? 0.15 : -0.15,
+    ]),
+    0.45,
+    color,
+  );
+  if (!hasBranches) return twig;
+  return twig.add(
+    createTube(
+      [
+        [0, 0.45, 0],
+        [2, 0.6, -2],
+        [4.5, 0.8, -3.2],
+      ],
+      0.32,
+      color,
+    ),
+    createTube(
+      [
+        [-3, 0.45, 0],
+        [-1.5, 0.4, 1.8],
+        [0, 0.4, 2.6],
+      ],
+      0.28,
+      color,
+    ),
+    placeObject(createEllipsoid([1.9, 0.1, 1], [1.7, 0, 0], palette.green), {
+      position: [0, 0.45, 2.6],
+      rotation: [0, -20, 0],
+    }),
+  );
+}
