@@ -46,7 +46,10 @@ export function renderScene(scene: IllustrationScene, format: PictureFormat): HT
   renderer.setSize(width, height);
   renderStage(root, createGroup(...lines), framing.camera, scene.hasGroundShadow ?? true);
   context.drawImage(renderer.domElement, 0, 0);
+  // The mask is not antialiased, so a slight blur smooths the outline.
+  context.filter = 'blur(0.6px)';
   context.drawImage(renderOutline(renderer, contents.meshes, framing.camera), 0, 0);
+  context.filter = 'none';
   fadeMargin(context, format);
   drawAnnotations(context, contents.annotations, framing.camera);
 

@@ -18,7 +18,7 @@ import { palette } from '../kit/palette';
 // The light is nearly vertical, because a slanted shadow extends beyond the frame.
 const SHADOW_DIRECTION = new Vector3(-0.16, 1, 0.1).normalize();
 const SHADOW_MAP_SIZE = 512;
-const KEY_LIGHT_VIEW_DIRECTION = new Vector3(-0.55, 0.3, 1);
+const KEY_LIGHT_VIEW_DIRECTION = new Vector3(-0.85, 0.3, 1);
 
 // One renderer serves every picture, so each shader program is compiled once.
 export const renderer = new WebGLRenderer({ alpha: true, antialias: true });

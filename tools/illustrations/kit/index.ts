@@ -1,6 +1,7 @@
 export * from './annotations';
 export * from './cords';
 export * from './effects';
+export * from './hands';
 export * from './illustration';
 export * from './meshes';
 export * from './palette';

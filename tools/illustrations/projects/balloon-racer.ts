@@ -1,0 +1,251 @@
+import type { Object3D } from 'three';
+import {
+  convertToPoints,
+  createAirPuff,
+  createArrow,
+  createBadge,
+  createCord,
+  createCutLine,
+  createDimension,
+  createDot,
+  createGroup,
+  createHelixPoints,
+  createRectanglePoints,
+  createRectangularSheet,
+  createRotationArrow,
+  createSheet,
+  createTapeBridge,
+  markNew,
+  palette,
+  placeObject,
+  sheetStocks,
+  viewpoints,
+} from '../kit';
+import type { Illustration } from '../kit';
+import {
+  BOTTLE_CAP,
+  createBalloon,
+  createBottleCap,
+  createDeflatedBalloon,
+  createSkewer,
+  createStraw,
+  SKEWER,
+  STRAW,
+} from '../parts';
+
+const BASE = { length: 16, width: 8, thickness: sheetStocks.cardboard.thickness };
+const AXLE_X_POSITIONS = [-5, 5];
+const AXLE_HEIGHT = BASE.thickness + STRAW.radius;
+const AXLE_LENGTH = 12;
+const BEARING_LENGTH = 9;
+const WHEEL_Z = 4.8;
+const DECK_HEIGHT = AXLE_HEIGHT + BOTTLE_CAP.radius;
+const NOZZLE_LENGTH = 12;
+const BALLOON_MOUTH_X = -3;
+
+function createBase(): Object3D {
+  return createRectangularSheet(BASE.length, BASE.width, { stock: 'cardboard' });
+}
+
+function createBearing(x: number): Object3D {
+  return createGroup(
+    placeObject(createStraw({ length: BEARING_LENGTH }), {
+      position: [x, BASE.thickness, 0],
+      rotation: [0, 90, 0],
+    }),
+    ...[-2.3, 2.3].map((z) => createTapeBridge(STRAW.radius, { position: [x, BASE.thickness, z] })),
+  );
+}
+
+function createAxleRod(x: number, z = 0): Object3D {
+  return placeObject(createSkewer({ length: AXLE_LENGTH }), {
+    position: [x, AXLE_HEIGHT - SKEWER.radius, z],
+    rotation: [0, 90, 0],
+  });
+}
+
+/** Creates a wheel whose flat side is at `z` and faces the base. */
+function createWheel(x: number, z: number): Object3D {
+  return placeObject(createBottleCap({ isOpenSideUp: true, hasHole: true }), {
+    position: [x, AXLE_HEIGHT, z],
+    rotation: [90 * Math.sign(z), 0, 0],
+  });
+}
+
+function createWheels(z: number): Object3D[] {
+  return AXLE_X_POSITIONS.map((x) => createWheel(x, z));
+}
+
+/** Creates the base with its bearings and axles, underside up. */
+function createChassis(): Object3D {
+  return createGroup(
+    createBase(),
+    ...AXLE_X_POSITIONS.flatMap((x) => [createBearing(x), createAxleRod(x)]),
+  );
+}
+
+function createUprightCar(): Object3D {
+  const car = createGroup(createChassis(), ...createWheels(WHEEL_Z), ...createWheels(-WHEEL_Z));
+  return placeObject(car, { position: [0, DECK_HEIGHT, 0], rotation: [180, 0, 0] });
+}
+
+/** Creates the straw and balloon, with the balloon's mouth at x = 0. */
+function createJet(balloon: Object3D): Object3D {
+  const nozzle = createStraw({ length: NOZZLE_LENGTH, color: palette.purple });
+  const bandPoints = createHelixPoints([0.3, STRAW.radius, 0], [1, STRAW.radius + 0.2, 0], 0.68, 3);
+  return createGroup(
+    placeObject(nozzle, { position: [1 - NOZZLE_LENGTH / 2, 0, 0] }),
+    createCord(bandPoints, { color: palette.green }),
+    balloon,
+  );
+}
+
+function createMountedJet(balloon: Object3D): Object3D {
+  return createGroup(
+    placeObject(createJet(balloon), { position: [BALLOON_MOUTH_X, DECK_HEIGHT, 0] }),
+    createTapeBridge(STRAW.radius, {
+      position: [-5.8, DECK_HEIGHT, 0],
+      rotation: [0, 90, 0],
+      length: 5,
+    }),
+  );
+}
+
+export function createBalloonRacer(): Object3D {
+  const balloon = placeObject(createBalloon({ radius: 5 }), {
+    position: [0.2, STRAW.radius - 0.1, 0],
+    rotation: [0, 0, -58],
+  });
+  return createGroup(createUprightCar(), createMountedJet(balloon));
+}
+
+/** Starts a centered `rod` at x = 0 and marks a cut across it at `cutLength`. */
+function markCut(rod: Object3D, rodLength: number, cutLength: number, z: number): Object3D {
+  return createGroup(
+    placeObject(rod, { position: [rodLength / 2, 0, z] }),
+    createCutLine([
+      [cutLength, 0.8, z - 0.8],
+      [cutLength, 0.8, z + 0.9],
+    ]),
+  );
+}
+
+export const cover: Illustration = () => ({ objects: [createBalloonRacer()] });
+
+export const steps: Illustration[] = [
+  () => ({
+    objects: [
+      createSheet(createRectanglePoints(20, 12, [2, -2]), { stock: 'cardboard' }),
+      createCutLine(
+        convertToPoints(
+          [
+            [8, 4],
+            [8, -4],
+            [-8, -4],
+          ],
+          BASE.thickness,
+        ),
+      ),
+      createBadge([8, BASE.thickness, -4], 'scissors'),
+      createDimension([-8, 0, 4], [8, 0, 4], '16 cm', { offset: [0, 0, 1.8] }),
+      createDimension([-8, 0, -4], [-8, 0, 4], '8 cm', { offset: [-2.4, 0, 0] }),
+    ],
+    viewpoint: viewpoints.high,
+  }),
+  () => ({
+    objects: [
+      ...[0, 1.6].map((z) => markCut(createStraw(), STRAW.length, BEARING_LENGTH, z)),
+      markCut(createStraw({ color: palette.purple }), STRAW.length, NOZZLE_LENGTH, 6.4),
+      ...[8, 9.6].map((z) =>
+        markCut(createSkewer({ hasPoint: true }), SKEWER.length, AXLE_LENGTH, z),
+      ),
+      createDimension([0, 0, -2], [BEARING_LENGTH, 0, -2], '9 cm'),
+      createDimension([0, 0, 11.6], [AXLE_LENGTH, 0, 11.6], '12 cm'),
+      createBadge([10.5, 0, 4], 'scissors'),
+    ],
+    viewpoint: viewpoints.top,
+  }),
+  () => ({
+    objects: [
+      createBase(),
+      markNew(...AXLE_X_POSITIONS.map(createBearing)),
+      ...[-8, 5].map((x) =>
+        createDimension([x, 0, 5.6], [x + 3, 0, 5.6], '3 cm', { labelOffsetPx: [-40, 80] }),
+      ),
+    ],
+  }),
+  () => ({
+    objects: convertToPoints(createRectanglePoints(5, 5), 0).flatMap(([x, , z]) => [
+      markNew(placeObject(createBottleCap(), { position: [x, 0, z] })),
+      createDot([x, BOTTLE_CAP.height, z], { radius: SKEWER.radius }),
+      createArrow([
+        [x, 3.4, z],
+        [x, 1.6, z],
+      ]),
+    ]),
+  }),
+  () => ({
+    objects: [
+      createBase(),
+      ...AXLE_X_POSITIONS.flatMap((x) => [
+        createBearing(x),
+        markNew(createAxleRod(x, 5)),
+        createArrow([
+          [x + 1.5, AXLE_HEIGHT, 10.5],
+          [x + 1.5, AXLE_HEIGHT, 6],
+        ]),
+      ]),
+    ],
+  }),
+  () => ({
+    objects: [
+      createChassis(),
+      markNew(...createWheels(-WHEEL_Z), ...createWheels(12)),
+      ...AXLE_X_POSITIONS.map((x) =>
+        createArrow([
+          [x, AXLE_HEIGHT, 9.4],
+          [x, AXLE_HEIGHT, 6.5],
+        ]),
+      ),
+    ],
+    viewpoint: [1, 0.8, 1],
+  }),
+  () => ({
+    objects: [
+      markNew(createJet(createDeflatedBalloon())),
+      createArrow([
+        [-7, 0.4, 2],
+        [-2, 0.4, 2],
+      ]),
+      createRotationArrow([0.7, 0.4, 0], 'x', 2.2, { startAngle: -100, endAngle: 130 }),
+    ],
+    viewpoint: [-0.7, 0.9, 1],
+  }),
+  () => ({
+    objects: [
+      createUprightCar(),
+      markNew(createMountedJet(createDeflatedBalloon())),
+      createDimension([-14, DECK_HEIGHT, 0], [-8, DECK_HEIGHT, 0], '6 cm', { offset: [0, 2.4, 0] }),
+    ],
+  }),
+  () => ({
+    objects: [
+      createBalloonRacer(),
+      createAirPuff([-21, DECK_HEIGHT + 0.3, 0], [-15, DECK_HEIGHT + 0.3, 0]),
+      createArrow([
+        [-13, DECK_HEIGHT + 2.4, 0],
+        [-5, DECK_HEIGHT + 2.4, 0],
+      ]),
+    ],
+  }),
+  () => ({
+    objects: [
+      createBalloonRacer(),
+      createAirPuff([-15, DECK_HEIGHT + 0.3, 0], [-21, DECK_HEIGHT + 0.3, 0]),
+      createArrow([
+        [10, 0.5, 2],
+        [17, 0.5, 2],
+      ]),
+    ],
+  }),
+];
