@@ -1,1 +1,3 @@
-export {};
+export { allocateMaterials } from './allocate-materials';
+export * from './inventory';
+export * from './match-projects';

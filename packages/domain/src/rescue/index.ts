@@ -1,1 +1,2 @@
-export {};
+export * from './infer-stop-conditions';
+export * from './suggest-toy-type';

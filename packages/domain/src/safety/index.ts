@@ -1,1 +1,3 @@
 export * from './hazard-tags';
+export * from './project-content';
+export * from './step-hazards';

@@ -30,7 +30,6 @@ export const bannedMaterials = [
         'rechargeable battery',
         'lithium',
         'rechargeable',
-        'li ion',
         'lipo',
         'nimh',
         'nicd',

@@ -77,6 +77,7 @@ export const craftMaterials = defineMaterials('craft', [
       'ice cream stick',
       'paddle pop stick',
       'tongue depressor',
+      'wooden stick',
     ],
   },
   {

@@ -59,6 +59,7 @@ export const householdMaterials = defineMaterials('household', [
       'wrapping paper tube',
       'cardboard roll',
       'paper tube',
+      'paper roll',
       'poster tube',
       'pringles tube',
       'pringles can',

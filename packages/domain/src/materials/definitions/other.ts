@@ -7,5 +7,5 @@ export const otherMaterials = defineMaterials('other', [
     synonyms: ['stone', 'rock', 'gravel'],
     hazardTags: ['small_part'],
   },
-  { id: 'twig', name: 'twig', synonyms: ['stick', 'branch', 'tree branch'] },
+  { id: 'twig', name: 'twig', synonyms: ['garden stick', 'tree stick', 'branch', 'tree branch'] },
 ]);

@@ -1,0 +1,15 @@
+/** Caches the results of `compute`. The cache is cleared when it reaches `maxEntryCount`. */
+export function memoizeByText<Result extends object | string | null>(
+  compute: (text: string) => Result,
+  maxEntryCount: number,
+): (text: string) => Result {
+  const cache = new Map<string, Result>();
+  return (text) => {
+    const cachedResult = cache.get(text);
+    if (cachedResult !== undefined) return cachedResult;
+    if (cache.size >= maxEntryCount) cache.clear();
+    const result = compute(text);
+    cache.set(text, result);
+    return result;
+  };
+}
