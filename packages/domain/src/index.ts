@@ -6,3 +6,4 @@ export * from './materials';
 export * from './plans';
 export * from './rescue';
 export * from './safety';
+export * from './sync';

@@ -35,7 +35,10 @@ export const syncRejectionSchema = z.object({
 });
 export type SyncRejection = z.infer<typeof syncRejectionSchema>;
 
-/** Holds every row whose revision is above the request's cursor, tombstones included. */
+/**
+ * Holds every row whose revision is above the request's cursor, tombstones included, and the stored
+ * row of every change that was ignored.
+ */
 export const syncResponseSchema = z.object({
   cursor: z.int().nonnegative(),
   parts: z.array(partSchema),

@@ -4,6 +4,7 @@ export const MIN_QUANTITY = 1;
 export const MAX_QUANTITY = 999;
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 500;
+const MAX_TIMESTAMP_MS = Date.parse('9999-12-31T23:59:59.999Z');
 
 // PostgreSQL cannot store U+0000 or an unpaired surrogate in text or jsonb.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
@@ -25,9 +26,14 @@ export const slugSchema = z
   .string()
   .max(80)
   .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
+/** Accepts any offset and precision, and yields UTC with milliseconds, as the server stores it. */
 export const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .refine((timestamp) => Date.parse(timestamp) >= 0, 'must not be earlier than 1970');
+  .datetime({ offset: true, abort: true })
+  .refine((timestamp) => Date.parse(timestamp) >= 0 && Date.parse(timestamp) <= MAX_TIMESTAMP_MS, {
+    error: 'must be in the years 1970 to 9999',
+    abort: true,
+  })
+  .overwrite((timestamp) => new Date(timestamp).toISOString());
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1);
 export const quantitySchema = z.int().min(MIN_QUANTITY).max(MAX_QUANTITY);
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());

@@ -71,8 +71,8 @@ export const rescueStepSchema = z.object({
 export type RescueStep = z.infer<typeof rescueStepSchema>;
 
 /**
- * `steps`, `stepDetails`, `symptoms`, `reassemblySteps` and `toolIds` are empty before the hazard
- * check. A stop condition empties those and `candidateParts`.
+ * `steps`, `stepDetails`, `symptoms`, `reassemblySteps`, `toolIds` and `candidateParts` are empty
+ * before the hazard check and under a stop condition.
  */
 export const toyRescueSchema = z.object({
   id: idSchema,
