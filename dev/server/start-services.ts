@@ -14,6 +14,7 @@ import type { SignInMail } from '@kids-stem/server/test/fakes/fake-mailer';
 import { startSmtpSink } from '@kids-stem/server/test/fakes/smtp-sink';
 import { buildControlServer } from './control-server';
 import { PREVIEW_CORS_OPTIONS } from './cors-options';
+import { createFakePurchaseVerifiers } from './fake-purchase-verifier';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
@@ -53,6 +54,7 @@ export async function startServices(options: ServiceOptions): Promise<Services> 
     recognizer: options.recognizer,
     mailer: createSmtpMailer(smtpSink.url, 'sign-in@example.com'),
     mediaStore: new DiskMediaStore(options.mediaDirectory),
+    purchaseVerifiers: createFakePurchaseVerifiers(),
     clock: systemClock,
   };
 

@@ -11,6 +11,8 @@ import {
 } from './media/media-routes';
 import { registerProfileRoutes } from './profile/profile-routes';
 import { registerProjectRoutes } from './projects/project-routes';
+import { scheduleAcknowledgementJob } from './purchases/acknowledge-purchases';
+import { registerNotificationRoutes, registerPurchaseRoutes } from './purchases/purchase-routes';
 import { registerRescueRoutes } from './rescue/rescue-routes';
 import { registerScanRoutes } from './scans/scan-routes';
 import { registerSyncRoutes } from './sync/sync-routes';
@@ -31,10 +33,12 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
   const app = createServer(dependencies.config);
   await registerOpenApi(app);
   scheduleCleanupJob(app, dependencies);
+  scheduleAcknowledgementJob(app, dependencies);
 
   registerHealthRoute(app);
   registerSignInRoutes(app, dependencies);
   registerDownloadRoute(app, dependencies);
+  registerNotificationRoutes(app, dependencies);
 
   app.register(async (authenticatedScope: App) => {
     requireSession(authenticatedScope, dependencies);
@@ -46,6 +50,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
     registerProjectRoutes(authenticatedScope, dependencies);
     registerSyncRoutes(authenticatedScope, dependencies);
     registerRescueRoutes(authenticatedScope, dependencies);
+    registerPurchaseRoutes(authenticatedScope, dependencies);
   });
   return app;
 }

@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { AppConfig } from './config';
 import type { Database } from './database/database';
 import type { MediaStore } from './media/media-store';
+import type { PurchaseVerifiers } from './purchases/purchase-verifier';
 import type { Recognizer } from './recognizer/recognizer';
 
 /** Everything that an entry point creates and passes to `buildApp`. */
@@ -14,5 +15,6 @@ export interface AppDependencies {
   recognizer: Recognizer;
   mailer: Mailer;
   mediaStore: MediaStore;
+  purchaseVerifiers: PurchaseVerifiers;
   clock: Clock;
 }

@@ -10,6 +10,7 @@ import { closeDatabase, createDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate-database';
 import { parseEnvironment, serverEnvironmentSchema } from './environment';
 import { DiskMediaStore } from './media/media-store';
+import { createPurchaseVerifiers } from './purchases/create-purchase-verifiers';
 import { hasModelFiles } from './recognizer/model-files';
 import { OnnxRecognizer } from './recognizer/onnx-recognizer';
 import { exitWithError, StartupError } from './startup-error';
@@ -30,6 +31,7 @@ async function prepareMediaDirectory(mediaDirectory: string): Promise<void> {
 async function startServer(): Promise<void> {
   dotenv.config({ quiet: true });
   const environment = parseEnvironment(serverEnvironmentSchema, process.env);
+  const purchaseVerifiers = createPurchaseVerifiers(process.env, systemClock);
   if (!(await hasModelFiles(environment.MODEL_DIRECTORY))) {
     throw new StartupError(
       `MODEL_DIRECTORY must hold the model files, received ${environment.MODEL_DIRECTORY}. ` +
@@ -54,6 +56,7 @@ async function startServer(): Promise<void> {
     recognizer,
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     mediaStore: new DiskMediaStore(environment.MEDIA_DIRECTORY),
+    purchaseVerifiers,
     clock: systemClock,
   });
 

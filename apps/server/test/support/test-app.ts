@@ -66,6 +66,7 @@ export async function createTestApp(
   const dependencies: AppDependencies = {
     catalog: await loadCatalog(storage.catalogDirectory),
     mediaStore: new DiskMediaStore(storage.mediaDirectory),
+    purchaseVerifiers: {},
     ...fakes,
     ...overrides,
     config,
