@@ -1,0 +1,44 @@
+import sharp, { type Sharp } from 'sharp';
+
+import type { Box } from './boxes';
+
+const maxPhotoSize = 1600;
+
+export interface Photo {
+  /** Interleaved RGB bytes. */
+  pixels: Uint8Array;
+  width: number;
+  height: number;
+}
+
+export function decodePhoto(image: Uint8Array): Promise<Photo> {
+  return renderPhoto(
+    sharp(image)
+      .resize(maxPhotoSize, maxPhotoSize, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .toColorspace('srgb'),
+  );
+}
+
+export function getPhotoBox({ width, height }: Photo): Box {
+  return { left: 0, top: 0, right: width, bottom: height };
+}
+
+/** Starts a sharp pipeline on `box`, which is in pixels and must lie inside `photo`. */
+export function openPhoto(photo: Photo, box = getPhotoBox(photo)): Sharp {
+  const left = Math.floor(box.left);
+  const top = Math.floor(box.top);
+  return sharp(photo.pixels, {
+    raw: { width: photo.width, height: photo.height, channels: 3 },
+  }).extract({
+    left,
+    top,
+    width: Math.max(1, Math.round(box.right) - left),
+    height: Math.max(1, Math.round(box.bottom) - top),
+  });
+}
+
+export async function renderPhoto(pipeline: Sharp): Promise<Photo> {
+  const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
+  return { pixels: data, width: info.width, height: info.height };
+}
