@@ -18,7 +18,7 @@ import { palette } from '../kit/palette';
 // The light is nearly vertical, because a slanted shadow extends beyond the frame.
 const SHADOW_DIRECTION = new Vector3(-0.16, 1, 0.1).normalize();
 const SHADOW_MAP_SIZE = 512;
-const KEY_LIGHT_VIEW_DIRECTION = new Vector3(-0.85, 0.3, 1);
+const KEY_LIGHT_VIEW_DIRECTION = new Vector3(-0.72, 0.3, 1);
 
 // One renderer serves every picture, so each shader program is compiled once.
 export const renderer = new WebGLRenderer({ alpha: true, antialias: true });
@@ -32,7 +32,7 @@ shadowLight.castShadow = true;
 shadowLight.shadow.mapSize.setScalar(SHADOW_MAP_SIZE);
 shadowLight.shadow.radius = 6;
 shadowLight.shadow.blurSamples = 7;
-shadowLight.shadow.bias = -0.004;
+shadowLight.shadow.bias = -0.002;
 
 const ground = new Mesh(
   new PlaneGeometry(2, 2).rotateX(-Math.PI / 2),
@@ -42,7 +42,7 @@ ground.receiveShadow = true;
 ground.renderOrder = -1;
 
 const stage = new Scene().add(
-  new HemisphereLight(palette.white, '#D2CCDE', 2),
+  new HemisphereLight(palette.white, '#E6E1EE', 2),
   keyLight,
   shadowLight,
   shadowLight.target,
@@ -62,7 +62,7 @@ function fitShadow(root: Object3D): void {
   Object.assign(camera, { near: 0, far: 2.4 * extent });
   camera.updateProjectionMatrix();
   // The gap under the lowest part gives a flat sheet a visible shadow.
-  ground.position.set(center.x, bounds.min.y - 0.025 * extent, center.z);
+  ground.position.set(center.x, bounds.min.y - 0.03 * extent, center.z);
   ground.scale.setScalar(extent);
 }
 

@@ -9,11 +9,11 @@ import { createGroup, placeObject } from './transforms';
 export const skinTones = { light: '#F8C9A8', medium: '#D9986C', dark: '#99613F' } as const;
 
 export interface HandOptions {
-  /** `point` presses with the index finger; `pinch` holds between it and the thumb. */
+  /** `point` touches with the index finger, `flat` with the palm, and `pinch` with finger and thumb. */
   pose?: keyof typeof POSES;
   /** Direction from the fingertip to the wrist. */
   wristDirection?: Point;
-  /** Direction that the thumb side faces. It must not be parallel to `wristDirection`. */
+  /** Direction that the palm faces, or the thumb side in a pinch. It must not be parallel to `wristDirection`. */
   facing?: Point;
   color?: string;
   scale?: number;
@@ -43,6 +43,33 @@ const POSES = {
         [3.6, y, 1.1],
         [5, y, 1.4],
       ]),
+    ],
+  },
+  flat: {
+    palmCenter: [1.6, 0, -1.1],
+    palmSize: [4.8, 4.9, 2.2],
+    digitPaths: [
+      [
+        [2.6, 1.4, -0.9],
+        [1.6, 3, -0.7],
+        [0, 3.9, -0.6],
+      ],
+      [
+        [0.5, 1.6, -0.9],
+        [-4, 2, -0.6],
+      ],
+      [
+        [0.5, 0.55, -0.9],
+        [-4.6, 0.7, -0.6],
+      ],
+      [
+        [0.5, -0.55, -0.9],
+        [-4.2, -0.7, -0.6],
+      ],
+      [
+        [0.5, -1.6, -0.9],
+        [-3.1, -2, -0.6],
+      ],
     ],
   },
   pinch: {

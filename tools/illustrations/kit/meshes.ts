@@ -56,7 +56,7 @@ export function createTube(
 ): Group {
   const curveType = tension === undefined ? 'centripetal' : 'catmullrom';
   const curve = new CatmullRomCurve3(points.map(convertToVector), isClosed, curveType, tension);
-  const segmentCount = MathUtils.clamp(points.length * 12, 48, 600);
+  const segmentCount = MathUtils.clamp(points.length * 24, 48, 600);
   curve.arcLengthDivisions = segmentCount * 4;
   const endCaps = (isClosed ? [] : [0, 1]).map((ratio) =>
     placeObject(createMesh(new SphereGeometry(radius, 10, 8), surface), {

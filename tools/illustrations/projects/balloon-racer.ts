@@ -21,7 +21,7 @@ import {
   sheetStocks,
   viewpoints,
 } from '../kit';
-import type { Illustration } from '../kit';
+import type { Illustration, Point } from '../kit';
 import {
   BOTTLE_CAP,
   createBalloon,
@@ -42,6 +42,8 @@ const WHEEL_Z = 4.8;
 const DECK_HEIGHT = AXLE_HEIGHT + BOTTLE_CAP.radius;
 const NOZZLE_LENGTH = 12;
 const BALLOON_MOUTH_X = -3;
+// From the standard viewpoint, the inflated balloon hides its own neck.
+const INFLATED_VIEWPOINT: Point = [0.26, 0.5, 1];
 
 function createBase(): Object3D {
   return createRectangularSheet(BASE.length, BASE.width, { stock: 'cardboard' });
@@ -130,7 +132,10 @@ function markCut(rod: Object3D, rodLength: number, cutLength: number, z: number)
   );
 }
 
-export const cover: Illustration = () => ({ objects: [createBalloonRacer()] });
+export const cover: Illustration = () => ({
+  objects: [createBalloonRacer()],
+  viewpoint: INFLATED_VIEWPOINT,
+});
 
 export const steps: Illustration[] = [
   () => ({
@@ -237,6 +242,7 @@ export const steps: Illustration[] = [
         [-5, DECK_HEIGHT + 2.4, 0],
       ]),
     ],
+    viewpoint: INFLATED_VIEWPOINT,
   }),
   () => ({
     objects: [
@@ -247,5 +253,6 @@ export const steps: Illustration[] = [
         [17, 0.5, 2],
       ]),
     ],
+    viewpoint: INFLATED_VIEWPOINT,
   }),
 ];
