@@ -1,0 +1,29 @@
+import { FREE_LIMITS } from '@kids-stem/domain';
+import { z } from 'zod';
+
+/** A deep link can carry any value. */
+export const paywallReasonSchema = z
+  .enum(['scan_limit', 'part_limit', 'match_limit', 'guide_pictures', 'toy_rescue', 'settings'])
+  .catch('settings');
+export type PaywallReason = z.infer<typeof paywallReasonSchema>;
+
+export const HEADLINE_BY_REASON: Record<PaywallReason, { title: string; text: string }> = {
+  scan_limit: {
+    title: 'Keep scanning with Pro',
+    text: `You’ve used this month’s ${FREE_LIMITS.scansPerMonth} free scans.`,
+  },
+  part_limit: {
+    title: 'Keep every part with Pro',
+    text: `The free Parts Box holds ${FREE_LIMITS.partCount} parts.`,
+  },
+  match_limit: {
+    title: 'See every idea with Pro',
+    text: `The free plan shows your top ${FREE_LIMITS.matchCount} projects.`,
+  },
+  guide_pictures: {
+    title: 'See each step with Pro',
+    text: 'Free guides have words but no pictures.',
+  },
+  toy_rescue: { title: 'Rescue toys with Pro', text: 'Repair, recycle or reuse a broken toy.' },
+  settings: { title: 'Build more with Pro', text: 'One plan for every device you sign in on.' },
+};

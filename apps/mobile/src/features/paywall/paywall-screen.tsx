@@ -1,0 +1,29 @@
+import type { ProductId } from '@kids-stem/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { AlreadyProView } from './already-pro-view';
+import { PendingView, UnverifiedView } from './incomplete-purchase-views';
+import { OfferView } from './offer-view';
+import { HEADLINE_BY_REASON, paywallReasonSchema } from './paywall-reasons';
+import { useDismissResultOnBlur, usePurchaseFlow } from './purchase-provider';
+import { SuccessView } from './success-view';
+import { useActivePlan } from './use-active-plan';
+
+const OFFERED_PRODUCT_IDS: ProductId[] = ['pro_yearly', 'pro_monthly', 'pro_lifetime'];
+
+export function PaywallScreen(): ReactElement {
+  const reason = paywallReasonSchema.parse(useLocalSearchParams().reason);
+  const { state } = usePurchaseFlow();
+  const { plan } = useActivePlan();
+  const [initialPlan] = useState(plan);
+  useDismissResultOnBlur();
+
+  // Success follows the plan, since a store notification or another device can also change it.
+  if (plan !== 'free' && plan !== initialPlan) {
+    return <SuccessView wasSubscriber={initialPlan === 'pro_sub'} />;
+  }
+  if (state.status === 'pending') return <PendingView />;
+  if (state.status === 'unverified') return <UnverifiedView />;
+  if (plan !== 'free') return <AlreadyProView isSubscriber={plan === 'pro_sub'} />;
+  return <OfferView {...HEADLINE_BY_REASON[reason]} productIds={OFFERED_PRODUCT_IDS} />;
+}

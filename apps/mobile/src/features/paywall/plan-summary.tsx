@@ -1,0 +1,26 @@
+import Package from 'lucide-react-native/icons/package';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { IconTile } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useActivePlan } from './use-active-plan';
+
+export function PlanSummary(): ReactElement {
+  const { plan, name, summary } = useActivePlan();
+  return (
+    <Row gap={12}>
+      {plan === 'free' ? (
+        <IconTile icon={Package} tone="neutral" />
+      ) : (
+        <IconTile icon={Sparkles} tone="success" />
+      )}
+      <Column fill gap={2}>
+        <Text variant="subheading">{name}</Text>
+        <Text variant="caption" color="textSecondary">
+          {summary}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
