@@ -12,6 +12,7 @@ import closeWithGrace from 'close-with-grace';
 import { z } from 'zod';
 import { LOOPBACK_HOST, startServices } from './start-services';
 
+const RECOGNIZER_TIMEOUT_MS = 1000;
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 
 const environmentSchema = z.object({
@@ -25,7 +26,7 @@ async function serveTestApi(): Promise<void> {
   const storage = await createTestStorage();
 
   const services = await startServices({
-    config: { ...TEST_CONFIG, publicUrl: undefined },
+    config: { ...TEST_CONFIG, publicUrl: undefined, recognizerTimeoutMs: RECOGNIZER_TIMEOUT_MS },
     databaseUrl: storage.databaseUrl,
     mediaDirectory: storage.mediaDirectory,
     catalogDirectory: flags['real-catalog'] ? BUNDLED_CATALOG_DIRECTORY : storage.catalogDirectory,

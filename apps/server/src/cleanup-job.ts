@@ -6,6 +6,7 @@ import type { AppDependencies } from './dependencies';
 import type { App } from './http/create-server';
 import { findUsersWithExpiredUploads } from './media/upload-repository';
 import { deleteExpiredUploads } from './media/uploads';
+import { scheduleJob } from './schedule-job';
 
 const CLEANUP_INTERVAL_MS = HOUR_MS;
 
@@ -24,23 +25,10 @@ export async function deleteExpiredData(
   }
 }
 
-/** Runs `deleteExpiredData` when `app` starts listening and at every interval until it closes. */
 export function scheduleCleanupJob(app: App, dependencies: AppDependencies): void {
-  let timer: NodeJS.Timeout | undefined;
-  let lastRun = Promise.resolve();
-
-  function enqueueRun(): void {
-    lastRun = lastRun
-      .then(() => deleteExpiredData(dependencies, app.log))
-      .catch((error: unknown) => app.log.error({ err: error }, 'the cleanup job failed'));
-  }
-
-  app.addHook('onListen', async () => {
-    enqueueRun();
-    timer = setInterval(enqueueRun, CLEANUP_INTERVAL_MS);
-  });
-  app.addHook('onClose', async () => {
-    clearInterval(timer);
-    await lastRun;
+  scheduleJob(app, {
+    name: 'cleanup',
+    intervalMs: CLEANUP_INTERVAL_MS,
+    run: () => deleteExpiredData(dependencies, app.log),
   });
 }

@@ -32,7 +32,7 @@ async function startServer(): Promise<void> {
   dotenv.config({ quiet: true });
   const environment = parseEnvironment(serverEnvironmentSchema, process.env);
   const purchaseVerifiers = createPurchaseVerifiers(process.env, systemClock);
-  if (!(await hasModelFiles(environment.MODEL_DIRECTORY))) {
+  if (!hasModelFiles(environment.MODEL_DIRECTORY)) {
     throw new StartupError(
       `MODEL_DIRECTORY must hold the model files, received ${environment.MODEL_DIRECTORY}. ` +
         'Run `npm run models:prepare` to create them.',

@@ -6,8 +6,9 @@ import { ApiError } from './api-error';
 
 const MAX_REPORTED_ISSUE_COUNT = 5;
 const FOREIGN_KEY_VIOLATION = '23503';
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
+// SQLSTATE classes: connection exception, invalid authorization, invalid catalog name, insufficient
+// resources and operator intervention.
+const UNAVAILABLE_SQLSTATE = /^(08|28|3D|53|57)/;
 
 function convertQueryError({ cause }: DrizzleQueryError): ApiError {
   if (!(cause instanceof pg.DatabaseError) || UNAVAILABLE_SQLSTATE.test(cause.code ?? '')) {

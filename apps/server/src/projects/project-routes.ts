@@ -12,15 +12,14 @@ import {
 import { z } from 'zod';
 import { getCatalogEntry } from '../catalog/get-catalog-entry';
 import type { AppDependencies } from '../dependencies';
-import { ApiError } from '../http/api-error';
 import { BULK_BODY_LIMIT_BYTES, type App } from '../http/create-server';
 import { listInventoryParts } from '../sync/part-repository';
 import { findMatches } from './find-matches';
 import { formatGuide } from './format-guide';
-import { findProjects, insertProject } from './project-repository';
+import { saveProject } from './save-project';
 
 export function registerProjectRoutes(app: App, dependencies: AppDependencies): void {
-  const { database, catalog, clock } = dependencies;
+  const { database, catalog } = dependencies;
 
   app.post(
     '/v1/match-projects',
@@ -63,16 +62,7 @@ export function registerProjectRoutes(app: App, dependencies: AppDependencies): 
         response: { 200: projectSchema },
       },
     },
-    async ({ profile, params: { id }, body }) => {
-      const { content } = getCatalogEntry(catalog, body.catalogProjectId);
-      const createdAt = clock.now().toISOString();
-      await insertProject(database, profile.id, { ...body, id, content, createdAt });
-
-      const [project] = await findProjects(database, profile.id, [id]);
-      if (project?.catalogProjectId !== body.catalogProjectId) {
-        throw new ApiError('id_conflict', `project ${id} has another catalogProjectId`);
-      }
-      return formatGuide(dependencies, profile, project);
-    },
+    async ({ profile, params: { id }, body }) =>
+      formatGuide(dependencies, profile, await saveProject(dependencies, profile.id, id, body)),
   );
 }

@@ -1,10 +1,10 @@
+import type { ActiveProject, Part } from '@kids-stem/domain';
 import { and, eq, getTableColumns, getTableName, gt, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { defineStatement, type Queryable } from '../database/database';
 import { activeProjects, parts } from './tables';
 
 type SyncedTable = typeof parts | typeof activeProjects;
-type RowOf<Table extends SyncedTable> = Omit<Table['$inferSelect'], 'userId' | 'revision'>;
 
 /** Each method runs at most one query, whatever the number of rows. */
 export interface SyncedRepository<Row> {
@@ -28,11 +28,10 @@ function selectJsonRecords(table: SyncedTable): SQL {
     as records(${sql.join(definitions, sql`, `)})`;
 }
 
-function createSyncedRepository<Table extends SyncedTable>(
-  typedTable: Table,
-): SyncedRepository<RowOf<Table>> {
-  // Drizzle cannot type a query on a generic table, so the rows are cast back after each query.
-  const table: SyncedTable = typedTable;
+/** `Row` must be the entity that `table` stores: Drizzle cannot infer it for a union of tables. */
+function createSyncedRepository<Row extends Part | ActiveProject>(
+  table: SyncedTable,
+): SyncedRepository<Row> {
   const tableName = getTableName(table);
   const { userId: userIdColumn, revision: revisionColumn, ...rowColumns } = getTableColumns(table);
   const isOwned = eq(userIdColumn, sql.placeholder('userId'));
@@ -63,11 +62,11 @@ function createSyncedRepository<Table extends SyncedTable>(
     async findByIds(database, userId, ids) {
       if (ids.length === 0) return [];
       const rows = await getStatements(database).selectByIds.execute({ userId, ids });
-      return rows as RowOf<Table>[];
+      return rows as Row[];
     },
     async listAfterRevision(database, userId, revision) {
       const rows = await getStatements(database).selectAfterRevision.execute({ userId, revision });
-      return rows as RowOf<Table>[];
+      return rows as Row[];
     },
     async upsertRows(database, userId, rows, lastRevision) {
       if (rows.length === 0) return lastRevision;
@@ -82,5 +81,5 @@ function createSyncedRepository<Table extends SyncedTable>(
   };
 }
 
-export const syncedParts = createSyncedRepository(parts);
-export const syncedActiveProjects = createSyncedRepository(activeProjects);
+export const syncedParts = createSyncedRepository<Part>(parts);
+export const syncedActiveProjects = createSyncedRepository<ActiveProject>(activeProjects);

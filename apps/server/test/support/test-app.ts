@@ -16,7 +16,6 @@ export const TEST_CONFIG: AppConfig = {
   ...DEFAULT_CONFIG,
   publicUrl: 'http://localhost',
   signingSecret: 'test-signing-secret-of-32-characters',
-  recognizerTimeoutMs: 1000,
   signInLimits: {
     codeRequestsPerEmail: Infinity,
     codeRequestsPerIp: Infinity,

@@ -4,6 +4,7 @@ import type { Project, SyncResponse, UploadKind, VerifyCodeResponse } from '@kid
 import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 import { updateProfile, type ProfileUpdate } from '../../src/profile/profile-repository';
 import { createImage } from './images';
+import { generateEmail, receiveCode, verifyCode } from './sign-in-requests';
 import type { TestApp } from './test-app';
 
 /** Fails with the response's body unless its status is 200. */
@@ -30,10 +31,11 @@ export class TestUser {
     method: InjectOptions['method'],
     url: string,
     payload?: InjectOptions['payload'],
+    contentType = Buffer.isBuffer(payload) ? 'image/jpeg' : undefined,
   ): Promise<LightMyRequestResponse> {
     const headers = {
       authorization: `Bearer ${this.token}`,
-      ...(Buffer.isBuffer(payload) && { 'content-type': 'image/jpeg' }),
+      ...(contentType && { 'content-type': contentType }),
     };
     return this.server.app.inject({ method, url, payload, headers });
   }
@@ -77,14 +79,9 @@ export class TestUser {
 /** Signs in through the API, with a new address by default, and then applies `profileUpdate`. */
 export async function signInUser(
   server: TestApp,
-  {
-    email = `${randomUUID()}@example.com`,
-    ...profileUpdate
-  }: { email?: string } & ProfileUpdate = {},
+  { email = generateEmail(), ...profileUpdate }: { email?: string } & ProfileUpdate = {},
 ): Promise<TestUser> {
-  await server.app.inject().post('/v1/sign-in/request-code').body({ email });
-  const code = server.mailer.findLatestMail(email)?.code;
-  const response = await server.app.inject().post('/v1/sign-in/verify-code').body({ email, code });
+  const response = await verifyCode(server, email, await receiveCode(server, email));
   const { token, profile } = readSuccessBody<VerifyCodeResponse>(response);
   if (Object.keys(profileUpdate).length > 0) {
     await updateProfile(server.database, profile.id, profileUpdate);
