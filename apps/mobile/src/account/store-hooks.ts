@@ -16,6 +16,10 @@ export function useParts(): readonly Part[] {
   return useStoreSelector((store) => store.listParts());
 }
 
+export function usePartCount(): number {
+  return useStoreSelector((store) => store.listParts().length);
+}
+
 export function usePart(id: string | null | undefined): Part | null {
   return useStoreSelector((store) => (id ? store.findPart(id) : null));
 }

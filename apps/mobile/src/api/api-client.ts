@@ -2,6 +2,7 @@ import {
   analyzeScanResponseSchema,
   catalogProjectResponseSchema,
   matchProjectsResponseSchema,
+  MAX_UPLOAD_BYTES,
   profileSchema,
   projectSchema,
   signUrlResponseSchema,
@@ -25,7 +26,7 @@ import {
   type UploadKind,
   type VerifyPurchaseRequest,
 } from '@kids-stem/domain';
-import { hasErrorCode } from './api-error';
+import { ApiError, hasErrorCode } from './api-error';
 import {
   createJsonReader,
   encodeJson,
@@ -75,10 +76,15 @@ export class ApiClient {
     );
   }
 
-  uploadImage(
+  async uploadImage(
     { kind, id, bytes }: ImageUpload,
     signal?: AbortSignal,
   ): Promise<{ imageKey: string }> {
+    // The server closes the connection on an oversized body, which would read as network_error.
+    if (bytes.length > MAX_UPLOAD_BYTES) {
+      const message = `bytes.length must be at most ${MAX_UPLOAD_BYTES}, received ${bytes.length}`;
+      throw new ApiError('image_too_large', message);
+    }
     const headers = { 'Content-Type': 'image/jpeg' };
     return this.sendAuthorized(
       `/v1/upload/${kind}/${id}`,

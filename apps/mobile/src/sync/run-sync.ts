@@ -17,7 +17,10 @@ export async function runSync(context: SyncContext): Promise<void> {
   const uploadRows = remainingRows.filter((row) => needsUpload(replica, row));
   const readyRows = remainingRows.filter((row) => !needsUpload(replica, row));
   if (readyRows.length > 0) await exchangeRows(context, readyRows);
-  for (const row of uploadRows) await sendRowWithPhoto(context, row);
+  for (const row of uploadRows) {
+    // A row that was edited or deleted during an earlier upload belongs to the next pass.
+    if (replica.getVersions(row).entry?.row === row) await sendRowWithPhoto(context, row);
+  }
 
   if (hasOutdatedGuide(context)) await pullAllRows(context);
 }
@@ -58,7 +61,8 @@ async function sendRowWithPhoto(
   try {
     await images.uploadPhoto(row.photoKey);
   } catch (error) {
-    if (signal.aborted || hasErrorCode(error, 'network_error')) throw error;
+    // A connection failure ends the pass, since the remaining uploads would fail too.
+    if (signal.aborted || hasErrorCode(error, 'network_error', 'timeout')) throw error;
     if (!isRefusedPhotoError(error)) return;
     replica.markPhotoRefused(row.id);
     return exchangeRows(context, [fallbackRow]);
