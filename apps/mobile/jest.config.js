@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   'standard-navigation',
   'moti',
+  'uuid',
   'lucide-react-native',
   '@shopify/flash-list',
 ];

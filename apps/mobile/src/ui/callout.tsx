@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Column } from './layout';
@@ -18,9 +18,18 @@ interface CalloutProps {
   text: string;
   /** Makes the whole callout a button. */
   onPress?: () => void;
+  /** Shown below `text`. */
+  children?: ReactNode;
 }
 
-export function Callout({ tone, icon, title, text, onPress }: CalloutProps): ReactElement {
+export function Callout({
+  tone,
+  icon,
+  title,
+  text,
+  onPress,
+  children,
+}: CalloutProps): ReactElement {
   const color = tones[tone].text;
   const style = [styles.callout, { backgroundColor: useColors()[tones[tone].background] }];
   const content = (
@@ -35,6 +44,7 @@ export function Callout({ tone, icon, title, text, onPress }: CalloutProps): Rea
         <Text variant="caption" color={color}>
           {text}
         </Text>
+        {children}
       </Column>
     </>
   );

@@ -6,7 +6,7 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { radii, tones, type Tone } from './tokens';
 
-interface TagProps {
+export interface TagProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;

@@ -38,6 +38,7 @@ export function TextButton({
 
 const styles = StyleSheet.create({
   button: {
+    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -1,0 +1,1 @@
+export { AddItemsScreen as default } from '../../../features/confirm/add-items-screen';

@@ -1,0 +1,1 @@
+export { ProjectDetailScreen as default } from '../../../features/project-detail/project-detail-screen';

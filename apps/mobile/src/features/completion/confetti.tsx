@@ -1,0 +1,55 @@
+import { MotiView } from 'moti';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+
+const CONFETTI_COLORS = ['#7B61FF', '#FFC633', '#14B8A6', '#F8695A', '#3B8BFF'];
+const PIECE_COUNT = 28;
+
+// The golden angle spreads any number of pieces evenly around the center.
+const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+
+const PIECES = Array.from({ length: PIECE_COUNT }, (_, index) => {
+  const distance = 0.72 + (0.28 * index) / PIECE_COUNT;
+  return {
+    translateX: Math.cos(index * GOLDEN_ANGLE) * distance * 180,
+    translateY: Math.sin(index * GOLDEN_ANGLE) * distance * 120,
+    rotate: `${index * 47}deg`,
+    width: 7 + (index % 3) * 2,
+    height: 8 + (index % 4) * 3,
+    backgroundColor: CONFETTI_COLORS[index % CONFETTI_COLORS.length],
+  };
+});
+
+/** Pieces that burst from the center of the parent once and stay where they land. */
+export function Confetti(): ReactElement {
+  return (
+    <View aria-hidden style={styles.container}>
+      {PIECES.map(({ translateX, translateY, rotate, ...shape }, index) => (
+        <MotiView
+          key={index}
+          from={{ translateX: 0, translateY: 0, rotate: '0deg' }}
+          animate={{ translateX, translateY, rotate }}
+          transition={{
+            type: 'timing',
+            duration: 1100,
+            delay: 150 + index * 12,
+            easing: Easing.out(Easing.exp),
+          }}
+          style={[styles.piece, shape]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  piece: { position: 'absolute', borderRadius: 3 },
+});

@@ -1,0 +1,70 @@
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { usePlan } from '../../account';
+import { Button } from '../../ui/button';
+import { Illustration } from '../../ui/illustration';
+import { Column, Row } from '../../ui/layout';
+import { Heading, Text } from '../../ui/text';
+import { createStylesHook } from '../../ui/theme';
+import { radii } from '../../ui/tokens';
+import { formatScanCounter } from '../scan/scan-counter';
+import { useOpenScan } from '../scan/use-open-scan';
+
+// Above this text size, the words need the illustration's width.
+const MAX_ILLUSTRATED_FONT_SCALE = 1.3;
+
+export function ScanCard(): ReactElement {
+  const styles = useStyles();
+  const { remainingScanCount } = usePlan();
+  const { fontScale } = useWindowDimensions();
+  const openScan = useOpenScan();
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.disc} />
+      <Row gap={0} align="flex-start">
+        <Column fill gap={8}>
+          <Heading color="onPrimary">Turn your stuff into inventions</Heading>
+          <Text variant="caption" color="onPrimary">
+            {formatScanCounter(remainingScanCount)}
+          </Text>
+        </Column>
+        {fontScale <= MAX_ILLUSTRATED_FONT_SCALE && (
+          <View style={styles.illustration}>
+            <Illustration name="materials-group" />
+          </View>
+        )}
+      </Row>
+      <Button label="Scan materials" icon={Camera} variant="accent" onPress={openScan} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    gap: 12,
+    padding: 20,
+    paddingBottom: 16,
+    borderRadius: radii.hero,
+    backgroundColor: colors.primary,
+    overflow: 'hidden',
+  },
+  disc: {
+    position: 'absolute',
+    top: -70,
+    right: -50,
+    width: 240,
+    height: 240,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryHighlight,
+  },
+  illustration: {
+    width: '55%',
+    maxWidth: 190,
+    height: 140,
+    marginTop: -14,
+    marginRight: -16,
+    marginBottom: -12,
+  },
+}));

@@ -1,0 +1,145 @@
+import {
+  findMaterial,
+  parseItemText,
+  searchMaterials,
+  type Category,
+  type ParsedItem,
+} from '@kids-stem/domain';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Button } from '../../ui/button';
+import { PressableCard } from '../../ui/card';
+import { capitalizeText } from '../../ui/format-text';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { ListScreen } from '../../ui/list-screen';
+import { MaterialPicture } from '../../ui/material-picture';
+import { Text } from '../../ui/text';
+import { SearchField } from '../../ui/text-field';
+import { useColumnCount } from '../../ui/use-column-count';
+import { ITEM_ERROR_TEXT } from './material-text';
+import { MaterialTile, MIN_TILE_WIDTH } from './material-tile';
+import { MaterialWarning } from './material-warning';
+
+export interface PickedItem extends ParsedItem {
+  category: Category;
+}
+
+export interface MaterialPickerProps {
+  /** Shown above the search field. */
+  header: ReactNode;
+  /** The footer's button. It first picks any typed item, so that typed text is not lost. */
+  doneAction?: { label: string; onPress: () => void };
+  /** Starts the label of each choice, for example "Add". */
+  verb: string;
+  initialText?: string;
+  /** Returns the count to show on a material's tile. */
+  getPickedQuantity?: (materialId: string) => number;
+  /** Returns false when the item was refused, which keeps the typed text. */
+  onPick: (item: PickedItem) => boolean;
+}
+
+/** A screen with a searchable picture grid of materials, which also accepts any typed name. */
+export function MaterialPicker({
+  header,
+  doneAction,
+  verb,
+  initialText = '',
+  getPickedQuantity,
+  onPick,
+}: MaterialPickerProps): ReactElement {
+  const [text, setText] = useState(initialText);
+  const columnCount = useColumnCount(MIN_TILE_WIDTH);
+  const typedItem = parseItemText(text);
+  const errorText =
+    typedItem.ok || typedItem.error === 'empty_name' ? null : ITEM_ERROR_TEXT[typedItem.error];
+
+  function pickItem({ name, materialId }: Pick<ParsedItem, 'name' | 'materialId'>): boolean {
+    if (errorText !== null) return false;
+    const { quantity, hasQuantity } = typedItem.ok
+      ? typedItem
+      : { quantity: 1, hasQuantity: false };
+    const category = findMaterial(materialId)?.category ?? 'other';
+    const isPicked = onPick({ name, materialId, category, quantity, hasQuantity });
+    if (isPicked) setText('');
+    return isPicked;
+  }
+
+  /** Returns false when the field still holds text that was not picked. */
+  function submitText(): boolean {
+    return typedItem.ok ? pickItem(typedItem) : errorText === null;
+  }
+
+  function finishPicking(): void {
+    if (submitText()) doneAction?.onPress();
+  }
+
+  return (
+    <ListScreen
+      header={
+        <>
+          {header}
+          <SearchField
+            label="Search or type a name"
+            placeholder="Search, or type “4 straws”"
+            returnKeyType="done"
+            value={text}
+            errorText={errorText}
+            onChangeText={setText}
+            onSubmitEditing={submitText}
+          />
+        </>
+      }
+      footer={doneAction && <Button label={doneAction.label} onPress={finishPicking} />}
+      listHeader={
+        typedItem.ok && (
+          <TypedItemCard verb={verb} item={typedItem} onPress={() => pickItem(typedItem)} />
+        )
+      }
+      data={searchMaterials(text)}
+      numColumns={columnCount}
+      keyExtractor={({ id }) => id}
+      renderItem={({ id, name }) => (
+        <MaterialTile
+          materialId={id}
+          name={name}
+          label={`${verb} ${name}`}
+          quantity={getPickedQuantity?.(id) ?? 0}
+          onPress={() => pickItem({ name, materialId: id })}
+        />
+      )}
+    />
+  );
+}
+
+interface TypedItemCardProps {
+  verb: string;
+  item: ParsedItem;
+  onPress: () => void;
+}
+
+function TypedItemCard({ verb, item, onPress }: TypedItemCardProps): ReactElement {
+  const quantityText = item.hasQuantity ? ` ×${item.quantity}` : '';
+  return (
+    <>
+      <PressableCard label={`${verb} “${item.name}${quantityText}”`} onPress={onPress} padding={8}>
+        <Row gap={12}>
+          <MaterialPicture materialId={item.materialId} size={56} />
+          <Column fill>
+            <Text variant="subheading">
+              {capitalizeText(item.name)}
+              {quantityText}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {item.materialId === null
+                ? 'We’ll keep it as you typed it'
+                : `Tap to ${verb.toLowerCase()}`}
+            </Text>
+          </Column>
+          <Icon icon={CirclePlus} size={28} color="primaryText" />
+        </Row>
+      </PressableCard>
+      <MaterialWarning materialId={item.materialId} />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { MAX_QUANTITY } from '@kids-stem/domain';
+import type { ReactElement } from 'react';
+import { createId, useAccount, useParts } from '../../account';
+import { useShowToast } from '../../ui/toast';
+import { useLocalEdit } from '../../ui/use-local-edit';
+import { findMergeTarget } from '../materials/item-key';
+import {
+  MaterialPicker,
+  type MaterialPickerProps,
+  type PickedItem,
+} from '../materials/material-picker';
+import { getMaterialName } from '../materials/material-text';
+import { useOpenPaywall } from '../paywall/use-open-paywall';
+
+/** The picture grid that adds each choice to the Parts Box at once. */
+export function PartPicker(
+  props: Pick<MaterialPickerProps, 'header' | 'doneAction'>,
+): ReactElement {
+  const { store } = useAccount();
+  const parts = useParts();
+  const runEdit = useLocalEdit();
+  const showToast = useShowToast();
+  const openPaywall = useOpenPaywall();
+
+  function addPart(item: PickedItem): boolean {
+    const { name, category, quantity } = item;
+    const part =
+      findMergeTarget(store.listParts(), name) ??
+      ({
+        id: createId(),
+        name,
+        category,
+        quantity: 0,
+        condition: 'good',
+        source: 'manual',
+      } as const);
+
+    let isSaved = false;
+    runEdit(() => {
+      isSaved = store.savePart({
+        ...part,
+        quantity: Math.min(MAX_QUANTITY, part.quantity + quantity),
+      });
+      if (isSaved) return showToast({ text: `Added ${name} ×${quantity}` });
+      openPaywall('part_limit', () => addPart(item));
+    });
+    return isSaved;
+  }
+
+  return (
+    <MaterialPicker
+      {...props}
+      verb="Add"
+      getPickedQuantity={(materialId) =>
+        findMergeTarget(parts, getMaterialName(materialId))?.quantity ?? 0
+      }
+      onPick={addPart}
+    />
+  );
+}

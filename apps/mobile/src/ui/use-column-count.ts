@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from './tokens';
+
+/** Returns how many grid columns fit, at least 2. `minColumnWidth` grows with the text size. */
+export function useColumnCount(minColumnWidth: number): number {
+  const { width, fontScale } = useWindowDimensions();
+  const contentWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN;
+  return Math.max(2, Math.floor(contentWidth / (minColumnWidth * Math.max(1, fontScale))));
+}

@@ -1,0 +1,44 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { HOLD_DURATION_MS } from '../../src/ui/hold-button';
+
+/** Waits for the enabled control with `role` and `name`, then presses it. */
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export function openTab(name) {
+  return pressControl('tab', name);
+}
+
+/** Presses three times before the app can render again. */
+export async function pressButtonRepeatedly(name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  act(() => {
+    for (let pressCount = 0; pressCount < 3; pressCount++) fireEvent.press(button);
+  });
+}
+
+export async function holdAdultButton(durationMs = HOLD_DURATION_MS + 300) {
+  const button = await screen.findByRole('button', { name: 'Grown-up: hold here' });
+  await userEvent.longPress(button, { duration: durationMs });
+}
+
+/** Confirms an adult step with the screen reader's action, which takes no time. */
+export async function confirmAdultStep() {
+  const button = await screen.findByRole('button', { name: 'Grown-up: hold here' });
+  fireEvent(button, 'accessibilityAction', { nativeEvent: { actionName: 'confirm' } });
+}
+
+export async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Navigates as a deep link does. */
+export function openLink(href) {
+  act(() => router.navigate(href));
+}
