@@ -13,20 +13,20 @@ import { Heading, Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { OfferFooter } from './offer-footer';
 import { PaywallFrame } from './paywall-frame';
+import { HEADLINE_BY_REASON, type PaywallReason } from './paywall-reasons';
 import { ProductOptions } from './product-options';
 import { STORE_NAMES } from './product-text';
 
 const OPTION_HEIGHT = 66;
 
 interface OfferViewProps {
-  title: string;
-  text: string;
+  reason: PaywallReason;
   /** The products to offer, in order. The first one that the store sells is preselected. */
   productIds: ProductId[];
   children?: ReactNode;
 }
 
-export function OfferView({ title, text, productIds, children }: OfferViewProps): ReactElement {
+export function OfferView({ reason, productIds, children }: OfferViewProps): ReactElement {
   const { billing } = useServices();
   const [selectedProductId, setSelectedProductId] = useState<ProductId | null>(null);
   const productsQuery = useQuery({
@@ -43,7 +43,10 @@ export function OfferView({ title, text, productIds, children }: OfferViewProps)
     products.find(({ productId }) => productId === selectedProductId) ?? products[0];
 
   return (
-    <PaywallFrame title={title} text={text} footer={<OfferFooter product={selectedProduct} />}>
+    <PaywallFrame
+      {...HEADLINE_BY_REASON[reason]}
+      footer={<OfferFooter product={selectedProduct} />}
+    >
       {selectedProduct && (
         <ProductOptions
           products={products}

@@ -3,7 +3,15 @@ import { z } from 'zod';
 
 /** A deep link can carry any value. */
 export const paywallReasonSchema = z
-  .enum(['scan_limit', 'part_limit', 'match_limit', 'guide_pictures', 'toy_rescue', 'settings'])
+  .enum([
+    'scan_limit',
+    'part_limit',
+    'match_limit',
+    'guide_pictures',
+    'toy_rescue',
+    'settings',
+    'lifetime_switch',
+  ])
   .catch('settings');
 export type PaywallReason = z.infer<typeof paywallReasonSchema>;
 
@@ -13,8 +21,8 @@ export const HEADLINE_BY_REASON: Record<PaywallReason, { title: string; text: st
     text: `You’ve used this month’s ${FREE_LIMITS.scansPerMonth} free scans.`,
   },
   part_limit: {
-    title: 'Keep every part with Pro',
-    text: `The free Parts Box holds ${FREE_LIMITS.partCount} parts.`,
+    title: 'Your Parts Box is full',
+    text: `The free plan holds ${FREE_LIMITS.partCount} parts. Pro has no limit.`,
   },
   match_limit: {
     title: 'See every idea with Pro',
@@ -26,4 +34,5 @@ export const HEADLINE_BY_REASON: Record<PaywallReason, { title: string; text: st
   },
   toy_rescue: { title: 'Rescue toys with Pro', text: 'Repair, recycle or reuse a broken toy.' },
   settings: { title: 'Build more with Pro', text: 'One plan for every device you sign in on.' },
+  lifetime_switch: { title: 'Switch to Lifetime', text: 'Pay once and keep Pro for good.' },
 };

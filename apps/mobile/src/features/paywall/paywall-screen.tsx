@@ -4,8 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { AlreadyProView } from './already-pro-view';
 import { PendingView, UnverifiedView } from './incomplete-purchase-views';
 import { OfferView } from './offer-view';
-import { HEADLINE_BY_REASON, paywallReasonSchema } from './paywall-reasons';
+import { paywallReasonSchema } from './paywall-reasons';
 import { useDismissResultOnBlur, usePurchaseFlow } from './purchase-provider';
+import { SubscriptionReminder } from './subscription-reminder';
 import { SuccessView } from './success-view';
 import { useActivePlan } from './use-active-plan';
 
@@ -24,6 +25,13 @@ export function PaywallScreen(): ReactElement {
   }
   if (state.status === 'pending') return <PendingView />;
   if (state.status === 'unverified') return <UnverifiedView />;
-  if (plan !== 'free') return <AlreadyProView isSubscriber={plan === 'pro_sub'} />;
-  return <OfferView {...HEADLINE_BY_REASON[reason]} productIds={OFFERED_PRODUCT_IDS} />;
+  if (plan === 'free') return <OfferView reason={reason} productIds={OFFERED_PRODUCT_IDS} />;
+  if (plan === 'pro_sub' && reason === 'lifetime_switch') {
+    return (
+      <OfferView reason={reason} productIds={['pro_lifetime']}>
+        <SubscriptionReminder />
+      </OfferView>
+    );
+  }
+  return <AlreadyProView />;
 }

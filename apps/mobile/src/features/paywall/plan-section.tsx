@@ -14,7 +14,7 @@ import { useActivePlan } from './use-active-plan';
 import { useManageSubscription } from './use-manage-subscription';
 import { useOpenPaywall } from './use-open-paywall';
 
-/** The Settings card that shows, manages and restores the plan. */
+/** The card that shows, manages and restores the plan. */
 export function PlanSection(): ReactElement {
   const { plan } = useActivePlan();
   const { flow } = usePurchaseFlow();
@@ -45,7 +45,7 @@ export function PlanSection(): ReactElement {
         <MenuRow
           icon={InfinityIcon}
           label="Switch to Lifetime"
-          onPress={() => openPaywall('settings')}
+          onPress={() => openPaywall('lifetime_switch')}
         />
       )}
       <MenuRow icon={RotateCcw} label="Restore purchases" onPress={() => flow.restorePurchases()} />

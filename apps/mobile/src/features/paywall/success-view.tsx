@@ -10,6 +10,7 @@ import { Screen } from '../../ui/screen';
 import { Heading } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useGoBack } from '../../ui/use-go-back';
+import { Confetti } from '../completion/confetti';
 import { BenefitList } from './benefit-list';
 import { PlanSummary } from './plan-summary';
 import { SubscriptionReminder } from './subscription-reminder';
@@ -32,6 +33,7 @@ export function SuccessView({ wasSubscriber }: { wasSubscriber: boolean }): Reac
           style={[styles.picture, { height: pictureHeight }]}
         >
           <Illustration name="balloon-racer" discColor="accentSoft" />
+          <Confetti />
         </MotiView>
         <Heading variant="title" align="center">
           {TITLE}
