@@ -17,7 +17,8 @@ const COUNT = `(${COUNT_PATTERN})`;
 const TIMES = '[x×✕✖*]';
 const PIECES = '(?:pcs?|pieces|count|ct|pack|pk)\\b\\.?';
 const APPROXIMATION = '(?:(?:about|around|approx\\.?|roughly) |~ ?)?';
-const END = '[.,;!]?$';
+const END = '[.,;!+]?$';
+const OUTER_SEPARATORS = /^[ ,:–—-]+|[ ,:–—-]+$/g;
 
 /** Numbers that describe an item and do not count it: "2x4", "2 liter", '12"', "CR 2032". */
 const SIZE = new RegExp(
@@ -41,7 +42,7 @@ const TRAILING_QUANTITIES = [
 const BARE_TRAILING_QUANTITY = new RegExp(` ${COUNT}${END}`, 'iu');
 
 const LEADING_QUANTITY = new RegExp(
-  `^${APPROXIMATION}(?:${TIMES} ?)?${COUNT}(?: ?x(?!\\p{L})| ?[×✕✖*]|(?:[ -]?${PIECES})?(?: of)?(?= |$))`,
+  `^[([]?${APPROXIMATION}(?:${TIMES} ?)?${COUNT}(?: ?x(?!\\p{L})| ?[×✕✖*)\\]:+]|, |(?:[ -]?${PIECES})?(?: of)?(?= |$))`,
   'iu',
 );
 const ATTACHED_LEADING_QUANTITY = /^(\d+)x?(?=\p{L}{2})/iu;
@@ -59,7 +60,7 @@ function extractMatch(text: string, pattern: RegExp): ExtractedQuantity | null {
   const match = pattern.exec(text.replace(SIZE, (size) => '_'.repeat(size.length)));
   if (!match?.[1]) return null;
   const name = text.slice(0, match.index) + text.slice(match.index + match[0].length);
-  return { name: name.replace(/[ ,:–—-]+$/, '').trim(), quantity: parseCount(match[1]) };
+  return { name: name.replace(OUTER_SEPARATORS, ''), quantity: parseCount(match[1]) };
 }
 
 /** For a form that is a count only beside a material: "straws 13" has one, "Apollo 13" has not. */

@@ -41,7 +41,7 @@ export const NEUTRAL_WORDS: ReadonlySet<string> = new Set([
     round square flat heavy strong soft hard smooth straight bendy stretchy sharp blunt
     old new used unused spare leftover recycled empty clean washed dry loose broken bent dead
     regular normal ordinary standard assorted mixed disposable reusable alkaline duracell energizer
-    craft kid piece sheet scrap strip roll pack
+    craft drinking kid piece sheet scrap strip roll pack
   `),
 ]);
 

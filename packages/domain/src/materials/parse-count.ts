@@ -26,14 +26,15 @@ export const NUMERAL_PATTERN = '(?:\\d*[¼½¾]|\\d+(?:[.,/]\\d+)*)';
 
 /** Regular expression source for a number in digits or in words. */
 export const COUNT_PATTERN = `(?:${[
+  '\\d+(?:[-–]| to | or )\\d+',
   `[-−–]?${NUMERAL_PATTERN}(?: ${MULTIPLIER})?`,
   '(?:a )?half[ -](?:a )?dozen\\b',
   `(?:a )?${NUMBER_WORD}(?:(?: and |[ -])${NUMBER_WORD})*`,
 ].join('|')})`;
 
-/** Evaluates a match of `COUNT_PATTERN`. Returns NaN for a negative number or a fraction. */
+/** Evaluates a match of `COUNT_PATTERN`. Returns NaN for a negative number, range or fraction. */
 export function parseCount(text: string): number {
-  if (text.startsWith('-')) return NaN;
+  if (/-\d/.test(text)) return NaN;
   return text
     .toLowerCase()
     .replace(THOUSANDS_SEPARATOR, '')

@@ -44,6 +44,9 @@ describe('parseItemText', () => {
     ['2 packs of 10 straws', 'straw', 20],
     ['12-pack straws', 'straw', 12],
     ['x4 straws', 'straw', 4],
+    ['(5) straws', 'straw', 5],
+    ['5: straws', 'straw', 5],
+    ['20+ straws', 'straw', 20],
     ['4straws', 'straw', 4],
     ['straws 13', 'straw', 13],
     ['straws: 6', 'straw', 6],
@@ -102,7 +105,7 @@ describe('parseItemText', () => {
     });
   });
 
-  it.each(['3 Pine Cones', 'Pine Cones ×3', 'three Pine Cones'])(
+  it.each(['3 Pine Cones', 'Pine Cones ×3', 'three Pine Cones', '3 - Pine Cones'])(
     'separates the quantity from the unknown name in "%s"',
     (text) => {
       expect(parseItemText(text)).toMatchObject({
@@ -134,6 +137,8 @@ describe('parseItemText', () => {
     'straws x−3',
     '2.5 straws',
     '1/2 straw',
+    '3-4 straws',
+    'straws (3 or 4)',
     '2 straws x4',
   ])('returns invalid_quantity for "%s"', (text) => {
     expect(parseItemText(text)).toEqual({ ok: false, error: 'invalid_quantity' });
