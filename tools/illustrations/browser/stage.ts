@@ -32,7 +32,8 @@ shadowLight.castShadow = true;
 shadowLight.shadow.mapSize.setScalar(SHADOW_MAP_SIZE);
 shadowLight.shadow.radius = 6;
 shadowLight.shadow.blurSamples = 7;
-shadowLight.shadow.bias = -0.002;
+// normalBias is not used: it would shadow the top of a thin sheet whose normals point down.
+shadowLight.shadow.bias = -0.005;
 
 const ground = new Mesh(
   new PlaneGeometry(2, 2).rotateX(-Math.PI / 2),
@@ -56,13 +57,12 @@ function fitShadow(root: Object3D): void {
   const extent = radius * 1.15;
   shadowLight.target.position.copy(center);
   shadowLight.position.copy(center).addScaledVector(SHADOW_DIRECTION, extent);
-  shadowLight.shadow.normalBias = (6 * extent) / SHADOW_MAP_SIZE;
   const { camera } = shadowLight.shadow;
   Object.assign(camera, { left: -extent, right: extent, bottom: -extent, top: extent });
   Object.assign(camera, { near: 0, far: 2.4 * extent });
   camera.updateProjectionMatrix();
   // The gap under the lowest part gives a flat sheet a visible shadow.
-  ground.position.set(center.x, bounds.min.y - 0.03 * extent, center.z);
+  ground.position.set(center.x, bounds.min.y - 0.026 * extent, center.z);
   ground.scale.setScalar(extent);
 }
 

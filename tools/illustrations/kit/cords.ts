@@ -37,7 +37,7 @@ export function createKnot(
   position: Point,
   { color = palette.string, radius = CORD_RADIUS }: CordStyle = {},
 ): Group {
-  const geometry = new TorusKnotGeometry(radius * 1.7, radius, 48, 8);
+  const geometry = new TorusKnotGeometry(radius * 1.7, radius, 96, 12);
   return placeObject(createMesh(geometry, color), { position, rotation: [-25, 30, 0] });
 }
 

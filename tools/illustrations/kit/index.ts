@@ -1,4 +1,5 @@
 export * from './annotations';
+export * from './child-head';
 export * from './cords';
 export * from './effects';
 export * from './hands';

@@ -94,7 +94,7 @@ export function createExtrusion(
   { holes = [], bevel = 0 }: ExtrusionOptions = {},
 ): Mesh {
   const shape = new Shape(convertToVectors(outline));
-  shape.holes = holes.map((hole) => new Path(convertToVectors(hole)));
+  shape.holes.push(...holes.map((hole) => new Path(convertToVectors(hole))));
   const geometry = new ExtrudeGeometry(shape, {
     depth: thickness - 2 * bevel,
     bevelEnabled: bevel > 0,

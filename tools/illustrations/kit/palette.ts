@@ -21,7 +21,7 @@ export const palette = {
   string: '#D9A864',
   tape: '#F9C338',
   steel: '#B4BACB',
-  foil: '#CDD2DF',
+  foil: '#DDE2EE',
   copper: '#D9814A',
   brass: '#E2B54A',
   clearPlastic: '#A5D5F7',
