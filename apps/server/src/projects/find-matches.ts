@@ -21,7 +21,7 @@ export async function findMatches(
   const detectedItemIds = items.flatMap(({ detectedItemId }) => detectedItemId ?? []);
   await confirmDetectedItems(database, profile.id, detectedItemIds);
 
-  const { matches, suggestedMaterial } = matchProjects({
+  const { matches, totalCount, suggestedMaterial } = matchProjects({
     catalogProjects: catalog.projects,
     inventory: buildInventory({
       items,
@@ -29,13 +29,13 @@ export async function findMatches(
     }),
     filters,
     completedCatalogProjectIds: await listCompletedCatalogProjectIds(database, profile.id),
+    limit: getPlanLimits(profile, clock.now()).matchCount,
   });
 
-  const { matchCount } = getPlanLimits(profile, clock.now());
   return {
     items: items.map(({ name }) => ({ name, materialId: resolveMaterial(name)?.id ?? null })),
-    totalCount: matches.length,
-    projects: matches.slice(0, matchCount).map(({ catalogProject: { id }, ...match }) => ({
+    totalCount,
+    projects: matches.map(({ catalogProject: { id }, ...match }) => ({
       id,
       ...getCatalogEntry(catalog, id).summary,
       ...match,

@@ -15,7 +15,7 @@ export function canFillAll(requirements: readonly Requirement[], inventory: Inve
  * Returns the largest subset of `candidates` that can be full together with `selected`, preferring
  * earlier candidates. The search branches only while requirements compete for a material.
  */
-function selectOwnedRequirements(
+export function selectOwnedRequirements(
   candidates: readonly Requirement[],
   inventory: Inventory,
   selected: readonly Requirement[] = [],

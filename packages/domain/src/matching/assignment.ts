@@ -14,11 +14,19 @@ function getCapacity(inventory: Inventory, materialId: string): number {
 
 /** Returns true when `inventory` fills `requirement` if no other requirement competes with it. */
 export function canFillAlone(requirement: Requirement, inventory: Inventory): boolean {
-  const capacity = listAcceptedMaterialIds(requirement).reduce(
-    (total, materialId) => total + getCapacity(inventory, materialId),
-    0,
-  );
+  let capacity = getCapacity(inventory, requirement.materialId);
+  for (const { materialId } of requirement.substitutes) {
+    if (capacity >= requirement.quantity) break;
+    capacity += getCapacity(inventory, materialId);
+  }
   return capacity >= requirement.quantity;
+}
+
+export function acceptsMaterial(requirement: Requirement, materialId: string): boolean {
+  return (
+    requirement.materialId === materialId ||
+    requirement.substitutes.some((substitute) => substitute.materialId === materialId)
+  );
 }
 
 /** A bipartite matching of inventory units to requirements, grown by augmenting paths. */

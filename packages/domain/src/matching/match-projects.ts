@@ -2,6 +2,7 @@ import type { MatchFilters, SuggestedMaterial } from '../api/projects';
 import type { CatalogProject } from '../catalog/catalog-project';
 import type { ProjectMaterial } from '../entities/project';
 import { allocateMaterials } from './allocate-materials';
+import { assessRequirements, type Assessment } from './assess-requirements';
 import type { Inventory } from './inventory';
 import { suggestMaterial } from './suggest-material';
 
@@ -12,6 +13,8 @@ export interface MatchOptions {
   inventory: Inventory;
   filters?: MatchFilters | null;
   completedCatalogProjectIds?: Iterable<string>;
+  /** The most matches to return. The default is all. */
+  limit?: number;
 }
 
 export interface CatalogMatch {
@@ -22,22 +25,20 @@ export interface CatalogMatch {
 }
 
 export interface MatchResult {
-  /** Sorted, and not limited by plan. */
+  /** Best first. */
   matches: CatalogMatch[];
+  /** The number of matches before `limit` is applied. */
+  totalCount: number;
   suggestedMaterial: SuggestedMaterial | null;
 }
 
-function countOwned(materials: readonly ProjectMaterial[]): number {
-  return materials.filter((material) => material.owned).length;
-}
-
-function countMissing(materials: readonly ProjectMaterial[]): number {
-  return materials.length - countOwned(materials);
+interface Candidate extends Assessment, Omit<CatalogMatch, 'materials'> {
+  missingCount: number;
 }
 
 /** Returns owned requirements divided by all requirements. A partial quantity is not owned. */
 export function computeCoverage(materials: readonly ProjectMaterial[]): number {
-  return countOwned(materials) / materials.length;
+  return materials.filter((material) => material.owned).length / materials.length;
 }
 
 function passesFilters(project: CatalogProject, filters: MatchFilters): boolean {
@@ -49,12 +50,12 @@ function passesFilters(project: CatalogProject, filters: MatchFilters): boolean 
   );
 }
 
-function compareMatches(first: CatalogMatch, second: CatalogMatch): number {
+function compareCandidates(first: Candidate, second: Candidate): number {
   return (
     second.coverage - first.coverage ||
     Number(first.isCompleted) - Number(second.isCompleted) ||
-    countMissing(first.materials) - countMissing(second.materials) ||
-    countOwned(second.materials) - countOwned(first.materials) ||
+    first.missingCount - second.missingCount ||
+    second.ownedCount - first.ownedCount ||
     first.catalogProject.title.localeCompare(second.catalogProject.title, 'en')
   );
 }
@@ -65,21 +66,33 @@ export function matchProjects({
   inventory,
   filters,
   completedCatalogProjectIds,
+  limit = Infinity,
 }: MatchOptions): MatchResult {
   const completedIds = new Set(completedCatalogProjectIds);
   const candidates = catalogProjects
     .filter((catalogProject) => passesFilters(catalogProject, filters ?? {}))
-    .map((catalogProject): CatalogMatch => {
-      const materials = allocateMaterials(catalogProject.requirements, inventory);
-      const isCompleted = completedIds.has(catalogProject.id);
-      return { catalogProject, coverage: computeCoverage(materials), materials, isCompleted };
+    .map((catalogProject): Candidate => {
+      const { id, requirements } = catalogProject;
+      const { ownedCount, completingMaterialIds } = assessRequirements(requirements, inventory);
+      return {
+        catalogProject,
+        ownedCount,
+        missingCount: requirements.length - ownedCount,
+        coverage: ownedCount / requirements.length,
+        completingMaterialIds,
+        isCompleted: completedIds.has(id),
+      };
     });
-  const incompleteRequirementLists = candidates
-    .filter(({ coverage }) => coverage < 1)
-    .map(({ catalogProject }) => catalogProject.requirements);
+  const rankedCandidates = candidates
+    .filter(({ coverage }) => coverage >= MIN_COVERAGE)
+    .sort(compareCandidates);
 
   return {
-    matches: candidates.filter(({ coverage }) => coverage >= MIN_COVERAGE).sort(compareMatches),
-    suggestedMaterial: suggestMaterial(incompleteRequirementLists, inventory),
+    matches: rankedCandidates.slice(0, limit).map(({ catalogProject, isCompleted }) => {
+      const materials = allocateMaterials(catalogProject.requirements, inventory);
+      return { catalogProject, coverage: computeCoverage(materials), materials, isCompleted };
+    }),
+    totalCount: rankedCandidates.length,
+    suggestedMaterial: suggestMaterial(candidates),
   };
 }
