@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { BUNDLED_CATALOG_DIRECTORY } from '@kids-stem/server/src/catalog/load-catalog';
 import { DEFAULT_CONFIG } from '@kids-stem/server/src/config';
@@ -18,15 +19,20 @@ import {
 } from '@kids-stem/server/test/support/database-admin';
 import concurrently from 'concurrently';
 import dotenv from 'dotenv';
-import { lanNetwork } from 'lan-network';
 import { z } from 'zod';
 import { startServices } from './server/start-services';
 
 const PHONE_PORT = 8081;
 const PREVIEW_PORT = 8082;
 
-// These variables let Expo start without internet access.
-const EXPO_VARIABLES = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+const EXPO_VARIABLES = {
+  // These three let Expo start without internet access.
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // Without this, Expo writes a tsconfig.json into each project.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+};
 
 const serverVariables = serverEnvironmentSchema.shape;
 const environmentSchema = z.object({
@@ -46,6 +52,13 @@ interface BundlerUrls {
   phoneApiUrl: string;
   previewApiUrl: string;
   controlUrl: string;
+}
+
+/** Returns the first external IPv4 address. Set PUBLIC_URL if a phone needs another one. */
+function findLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
+  const lanAddress = addresses.find(({ family, internal }) => family === 'IPv4' && !internal);
+  return lanAddress?.address ?? 'localhost';
 }
 
 /** Resolves with the exit code when Ctrl-C or the exit of one bundler has stopped both. */
@@ -91,7 +104,7 @@ async function runDevelopment(): Promise<void> {
   const phoneApiUrl =
     environment.EXPO_PUBLIC_API_URL ??
     environment.PUBLIC_URL ??
-    `http://${(await lanNetwork()).address}:${port}`;
+    `http://${findLanAddress()}:${port}`;
   const previewApiUrl = `http://localhost:${port}`;
 
   const services = await startServices({

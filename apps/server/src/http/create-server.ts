@@ -34,6 +34,8 @@ export function createServer(
   const app = Fastify({
     trustProxy: config.trustProxy,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Serve the requests that arrive during shutdown: Fastify's own 503 body has no error code.
+    return503OnClosing: false,
     frameworkErrors: handleError,
     logger: {
       level: config.logLevel,
