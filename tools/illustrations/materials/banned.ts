@@ -66,7 +66,7 @@ function createLithiumPack(): Object3D {
 function createNineVoltBattery(): Object3D {
   return createGroup(
     createBlock([2.6, 3.2, 1.7], [0, 0, 0], createGloss(palette.charcoal), 0.2),
-    createBlock([2.62, 1.5, 1.72], [0, 2.9, 0], createGloss(palette.orange), 0.2),
+    createBlock([2.62, 1.5, 1.72], [0, 2.9, 0], createGloss(palette.teal), 0.2),
     translateObject(createPrintedText('9V', 1.6, palette.white), [0, 1.5, 0.88]),
     translateObject(createSleeve(0.28, 0.44, [4.4, 4.8], createMetal()), [-0.62, 0, 0]),
     createCylinder(0.3, 0.4, [0.62, 4.4, 0], createMetal()),

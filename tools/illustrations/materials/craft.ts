@@ -4,7 +4,6 @@ import {
   createCord,
   createGroup,
   createRange,
-  createRectanglePoints,
   createRingPoints,
   createRod,
   createSurface,
@@ -28,6 +27,7 @@ import {
   createParametricMesh,
   createPen,
   createPencil,
+  createPlushToy,
   createPomPom,
   createRibbonBow,
   createRuler,
@@ -64,7 +64,7 @@ function createPipeCleaner(color: string): Object3D {
   return createGroup(createTube(spine, 0.36, surface), ...bristles);
 }
 
-/** Creates a gingham swatch with pinked edges. */
+/** Creates a rippled gingham swatch. */
 function createFabricSwatch(): Object3D {
   const offsets = createRange(-4.2, 4.2, 7);
   const getHeight = (x: number, z: number): number => 0.5 + 0.4 * Math.sin(0.9 * x + 0.6 * z);
@@ -195,11 +195,13 @@ export const illustrations: IllustrationRecord = {
   ruler: () => showDiagonally([createRuler({ length: 12 })]),
   scissors: () => showDiagonally([createScissors()]),
   stuffing: () =>
-    showObjects(
-      createBlock([7, 3.2, 5], [0, 0, 0], createSurface(palette.pink, 'rough'), 1.4),
-      ...createRectanglePoints(3.2, 1.6).map(([x, z]) =>
-        translateObject(createCottonBall({ radius: 2.1 }), [x, 1.8, z]),
+    showFromFront(
+      placeObject(createPlushToy(), { position: [-1.2, 0.6, -2.6], scale: 0.36 }),
+      ...[-2.8, 0, 2.8].map((x) =>
+        translateObject(createCottonBall({ radius: 1.9 }), [x, 0, 1.6 - x * 0.4]),
       ),
-      translateObject(createCottonBall({ radius: 2.4 }), [0, 3.2, 0]),
+      ...[-1.6, 1.6].map((x) =>
+        translateObject(createCottonBall({ radius: 2 }), [x, 1.4, 0.4 - x * 0.4]),
+      ),
     ),
 };

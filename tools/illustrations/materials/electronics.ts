@@ -32,7 +32,7 @@ import {
   tiltObject,
 } from './shared/arrangements';
 
-/** Shows `cell` on the diagonal above its size name, which distinguishes AA from AAA. */
+/** Shows `cell` upright beside its size name, which distinguishes AA from AAA. */
 function showCell(cell: Object3D, sizeName: string, color: string): IllustrationScene {
   const tag = createGroup(
     createUprightExtrusion(
@@ -43,7 +43,10 @@ function showCell(cell: Object3D, sizeName: string, color: string): Illustration
     translateObject(createPrintedText(sizeName, 1.2, palette.white), [0, 0, 0.1]),
   );
   return {
-    objects: [tiltObject(cell, [20, -15, 50]), translateObject(tag, [1.1, 0.75, 1])],
+    objects: [
+      placeObject(tiltObject(cell, [50, 0, 90]), { position: [-1.5, 0, 0], rotation: [10, 0, -8] }),
+      translateObject(tag, [sizeName.length * 0.43 - 0.5, 1.1, 1.4]),
+    ],
     viewpoint: viewpoints.front,
   };
 }

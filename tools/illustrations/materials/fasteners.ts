@@ -38,7 +38,7 @@ export const illustrations: IllustrationRecord = {
   'paper-fastener': () =>
     showFromFront(tiltObject(createPaperFastener({ spreadAngle: 16 }), [10, -10, -25])),
   'push-pin': () => showFromFront(tiltObject(createPushPin(), [10, 0, -30])),
-  screw: () => showFromFront(tiltObject(createScrew({ length: 1.8 }), [22, 0, -35])),
+  screw: () => showFromFront(tiltObject(createScrew({ length: 2.1 }), [-2, 0, -35])),
   nut: () => showFromAbove(createNut()),
   washer: () =>
     showFromAbove(createWasher(), translateObject(createWasher({ radius: 0.65 }), [1.35, 0, 1.1])),

@@ -1,5 +1,5 @@
 import type { Object3D } from 'three';
-import { createGroup, createRange, palette, placeObject } from '../kit';
+import { createGroup, createRange, makeTranslucent, palette, placeObject } from '../kit';
 import type { IllustrationRecord } from '../kit';
 import {
   createBottle,
@@ -59,7 +59,15 @@ export const illustrations: IllustrationRecord = {
   'plastic-bag': () => showFromFront(createPlasticBag()),
   'metal-can': () => showObjects(createCan()),
   'glass-jar': () => showObjects(createJar()),
-  'jar-lid': () => ({ objects: [createJarLid()], viewpoint: [0.3, 0.85, 1] }),
+  'jar-lid': () =>
+    showObjects(
+      makeTranslucent(placeObject(createJar(), { scale: [0.75, 0.42, 0.75] })),
+      placeObject(createJarLid({ color: palette.red }), {
+        position: [0, 7.4, 0],
+        rotation: [14, 0, -14],
+        scale: [1.2, 1.5, 1.2],
+      }),
+    ),
   cork: () => showObjects(tiltObject(createCork(), [0, 20, 62])),
   spoon: () => showDiagonally([createSpoon()], { thicknessScale: 1.2 }),
   fork: () => showDiagonally([createFork()], { thicknessScale: 1.25 }),
@@ -104,5 +112,5 @@ export const illustrations: IllustrationRecord = {
     ),
   'bubble-wrap': () => showFromAbove(createBubbleWrap()),
   'coat-hanger': () => showFromFront(createCoatHanger({ wireRadius: 0.85 })),
-  flashlight: () => showObjects(tiltObject(createFlashlight(), [0, -8, 28])),
+  flashlight: () => showFromFront(tiltObject(createFlashlight(), [20, -12, 35])),
 };

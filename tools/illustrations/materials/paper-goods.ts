@@ -14,33 +14,32 @@ import {
   palette,
   placeObject,
 } from '../kit';
-import type { IllustrationRecord, Point, Point2, Surface } from '../kit';
+import type { IllustrationRecord, Point2 } from '../kit';
 import {
-  createBlock,
   createCardboardTube,
   createCoffeeFilter,
-  createCylinder,
   createDrinkCarton,
   createEggCarton,
   createEllipsoid,
-  createGloss,
-  createMetal,
   createPaperBag,
   createPaperCup,
   createPaperPlate,
   createParametricMesh,
-  createPolarOutline,
   createPrintedText,
   createRoundedOutline,
   createSleeve,
-  darkenColor,
-  layAlongX,
   lightenColor,
   mirrorObject,
   repeatAroundY,
   translateObject,
 } from '../parts';
-import { ASSORTED_COLORS, showFromAbove, showFromFront, showObjects } from './shared/arrangements';
+import {
+  ASSORTED_COLORS,
+  showFromAbove,
+  showFromFront,
+  showObjects,
+  tiltObject,
+} from './shared/arrangements';
 
 function createCardboardBox(): Object3D {
   const stock = 'cardboard';
@@ -213,38 +212,6 @@ function createTissueSheet(color: string, layerIndex: number): Object3D {
   });
 }
 
-/** Creates a roll along X with a length of sheet, `wrinkleHeight` rough, pulled toward +Z. */
-function createKitchenRoll(
-  rollSurface: Surface,
-  sheetSurface: Surface,
-  wrinkleHeight: number,
-): Object3D {
-  const roll = createGroup(
-    createSleeve(1.5, 2.3, [0, 16], rollSurface),
-    createSleeve(1.2, 1.5, [-0.3, 16.3], palette.cardboardDark),
-  );
-  const sheet = createParametricMesh(
-    (across, along) => [
-      16 * across - 8,
-      wrinkleHeight * computeNoise(across, along),
-      along * (11 + 0.4 * Math.cos(12 * Math.PI * across)),
-    ],
-    sheetSurface,
-    [12, 7],
-  );
-  return createGroup(layAlongX(roll, 16, 2.3), sheet);
-}
-
-function createCookie(position: Point): Object3D {
-  const chips = createPolarOutline(6, (index) => 0.7 + (index % 2) * 0.9).map(([x, z]) =>
-    createEllipsoid([0.38, 0.2, 0.38], [x, 0.7, z], darkenColor(palette.brown, 0.5)),
-  );
-  return translateObject(
-    createGroup(createCylinder(2.5, 0.7, [0, 0, 0], palette.copper), ...chips),
-    position,
-  );
-}
-
 export const illustrations: IllustrationRecord = {
   'cardboard-box': () => showObjects(createCardboardBox()),
   'cardboard-sheet': () => ({
@@ -252,13 +219,17 @@ export const illustrations: IllustrationRecord = {
     viewpoint: [0.5, 0.95, 1],
   }),
   'cardboard-tube': () => showObjects(createCardboardTube()),
-  'egg-carton': () => showObjects(createEggCarton({ hasLid: true })),
+  'egg-carton': () =>
+    showObjects(
+      createEggCarton({ hasLid: true }),
+      ...[-4.8, 0].map((x) => createEllipsoid([2, 2.7, 2], [x, 4.3, -2.4], palette.white)),
+    ),
   'drink-carton': () => showFromFront(createDrinkCarton()),
   newspaper: () => showFromAbove(createNewspaper()),
-  'paper-bag': () => showFromFront(createPaperBag()),
+  'paper-bag': () => showObjects(createPaperBag()),
   'paper-cup': () => showObjects(createPaperCup()),
   'paper-plate': () => showFromAbove(createPaperPlate()),
-  'paper-towel': () => showObjects(createPaperTowel()),
+  'paper-towel': () => showObjects(tiltObject(createPaperTowel(), [0, 45, 0])),
   'coffee-filter': () => showObjects(createCoffeeFilter()),
   'playing-card': () => showFromAbove(createPlayingCard()),
   paper: () => showFromAbove(createLinedPaper()),
@@ -276,26 +247,5 @@ export const illustrations: IllustrationRecord = {
       ...[palette.teal, palette.purple, palette.pink].map((color, index) =>
         createTissueSheet(lightenColor(color, 0.15), index),
       ),
-    ),
-  'aluminum-foil': () =>
-    showObjects(createKitchenRoll(createMetal(), createSurface(palette.foil, 'faceted'), 0.9)),
-  'plastic-wrap': () =>
-    showObjects(
-      translateObject(
-        createKitchenRoll(
-          createGloss(palette.sky),
-          createSurface(palette.sky, 'clear', { opacity: 0.6 }),
-          0.5,
-        ),
-        [0, 0.4, 0],
-      ),
-      createBlock([16.4, 6.5, 0.4], [0, 0, -2.6], palette.teal),
-      createBlock([16.4, 0.3, 5.6], [0, 0, 0], palette.teal),
-    ),
-  'baking-paper': () =>
-    showObjects(
-      createKitchenRoll(palette.wood, palette.wood, 0.1),
-      createCookie([-3.5, 0.1, 7]),
-      createCookie([3.5, 0.1, 6.6]),
     ),
 };

@@ -15,8 +15,7 @@ import { showDiagonally, showFromAbove, showFromFront, showObjects } from './sha
 /** Scissors, tape, glue, ruler, pen and screwdriver use the picture of the material with their id. */
 export const illustrations: IllustrationRecord = {
   water: () => showFromFront(createDrop([0, 3, 0], 3), createDrop([4.4, 6, 0], 1.1)),
-  basin: () =>
-    showObjects(createBasin({ length: 24, width: 20, color: palette.teal, waterLevel: 8 })),
+  basin: () => showObjects(createBasin({ length: 24, width: 20, waterLevel: 8 })),
   timer: () => showFromFront(createTimer()),
   books: () => showObjects(createBookStack({ count: 4 })),
   tweezers: () => showDiagonally([createTweezers()], { thicknessScale: 1.7 }),

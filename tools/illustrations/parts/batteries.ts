@@ -12,6 +12,7 @@ import {
 import { createGloss, createMetal } from './finishes';
 import { createSpring } from './mechanisms';
 import { createRoundedOutline } from './outlines';
+import { createPrintedText } from './printed-text';
 import {
   createBlock,
   createCylinder,
@@ -103,9 +104,10 @@ export function createButtonCell(): Object3D {
   return createGroup(
     createCylinder(0.9, 0.1, [0, 0, 0], palette.charcoal),
     createCylinder(1, 0.26, [0, 0.06, 0], createMetal()),
-    repeatAroundY(
-      createExtrusion(createRectanglePoints(0.5, 0.2, [0.25, 0]), 0.33, palette.charcoal),
-      4,
-    ),
+    placeObject(createPrintedText('+', 1), { position: [0, 0.33, -0.45], rotation: [-90, 0, 0] }),
+    placeObject(createPrintedText('3V', 0.75), {
+      position: [0, 0.33, 0.25],
+      rotation: [-90, 0, 0],
+    }),
   );
 }

@@ -80,7 +80,7 @@ export function createPlasticCup({
 }
 
 /** An upright drink can with a ring pull: radius 3.3, height 12. */
-export function createCan({ color = palette.red }: ColorOptions = {}): Object3D {
+export function createCan({ color = palette.orange }: ColorOptions = {}): Object3D {
   const { radius, height } = CAN;
   const metal = createMetal(palette.foil);
   const wave = createParametricMesh(

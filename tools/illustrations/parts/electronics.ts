@@ -166,7 +166,7 @@ export function createFlashlight({
       headRadius - 0.3,
       0.2,
       [0, length - 0.3, 0],
-      createSurface(palette.paper, 'glossy', glow),
+      createSurface(lightenColor(palette.yellow), 'glossy', glow),
     ),
     createBlock([0.8, 1.8, 1.1], [-bodyRadius, 6.4, 0], palette.yellow, 0.3),
   );

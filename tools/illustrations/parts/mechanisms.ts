@@ -176,14 +176,14 @@ export function createGearbox({ color = palette.white }: ColorOptions = {}): Obj
 /** A cross-head screw, upright on its point: `length` 1.6, head radius 0.42. */
 export function createScrew({ length = 1.6, color = palette.steel }: LengthOptions = {}): Object3D {
   const metal = createMetal(color);
-  const thread = createRange(0.25, length - 0.45, 2 * Math.round(length * 3.5)).map(
+  const thread = createRange(0.42, length - 0.45, 2 * Math.round(length * 3.5)).map(
     (height, index): Point2 => [index % 2 === 0 ? 0.22 : 0.13, height],
   );
   return createGroup(
     createLathe(
       [
         [0, 0],
-        [0.1, 0.18],
+        [0.12, 0.32],
         ...thread,
         [0.16, length - 0.3],
         [0.42, length - 0.12],

@@ -1,24 +1,25 @@
-import { Vector3 } from 'three';
 import type { Object3D } from 'three';
-import { createRange, createTube, palette, placeObject } from '../kit';
+import {
+  createArcPoints,
+  createLathe,
+  createRange,
+  createTube,
+  palette,
+  placeObject,
+} from '../kit';
+import type { Point2 } from '../kit';
 import type { LengthOptions } from './finishes';
-import { createEllipsoid, createParametricMesh } from './solids';
+import { createEllipsoid, layAlongX } from './solids';
 
 /** A smooth stone: `length` 3.6 (X), with a height of half its length. */
 export function createPebble({ length = 3.6, color = palette.gray }: LengthOptions = {}): Object3D {
-  const pebble = createParametricMesh(
-    (across, along) => {
-      const { x, y, z } = new Vector3().setFromSphericalCoords(
-        1,
-        Math.PI * (1 - along),
-        2 * Math.PI * across + Math.PI,
-      );
-      return [x / 2 + 0.05 * y * z, (1 + y * (1 - 0.2 * x)) / 4, 0.37 * z * (1 - 0.22 * x)];
-    },
-    color,
-    [32, 20],
-  );
-  return placeObject(pebble, { scale: length });
+  const profile = createArcPoints(0.5, -90, 90).map(([radius, y]): Point2 => [
+    radius * (1 - 0.4 * y),
+    y + 0.5,
+  ]);
+  return placeObject(layAlongX(createLathe(profile, color, 32), 1, 0.5), {
+    scale: [length, length / 2, length * 0.75],
+  });
 }
 
 /** A stick along X, forked unless `hasBranches` is false: `length` 15, axis near y = 0.45. */

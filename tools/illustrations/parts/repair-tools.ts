@@ -50,8 +50,9 @@ export function createScrewdriver({ color = palette.orange }: ColorOptions = {})
       repeatAroundY(
         createTube(
           [
-            [0.84, 1.3, 0],
-            [0.81, 3.7, 0],
+            [0.88, 1.3, 0],
+            [0.93, 2.5, 0],
+            [0.86, 3.7, 0],
           ],
           0.22,
           palette.charcoal,

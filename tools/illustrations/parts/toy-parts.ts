@@ -1,4 +1,4 @@
-import { Vector3 } from 'three';
+import { MathUtils, Vector3 } from 'three';
 import type { Object3D } from 'three';
 import {
   createArcPoints,
@@ -197,7 +197,11 @@ export function createMarble({ color = palette.blue }: ColorOptions = {}): Objec
   const swirl = createParametricMesh(
     (across, along) =>
       new Vector3()
-        .setFromSphericalCoords(radius + 0.006, Math.PI * along, 0.75 * across + 4 * along)
+        .setFromSphericalCoords(
+          radius + 0.006,
+          MathUtils.lerp(0.05, 3.1, along),
+          0.75 * across + 4 * along,
+        )
         .toArray(),
     createGloss(lightenColor(color, 0.7)),
     [6, 32],
