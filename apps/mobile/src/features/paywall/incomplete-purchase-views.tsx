@@ -2,10 +2,10 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
-import { CloseButton } from '../../ui/screen-header';
 import { StateMessage } from '../../ui/state-message';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useGoBack } from '../../ui/use-go-back';
+import { PaywallCloseButton } from './paywall-frame';
 import { PURCHASE_NOTICES, type Notice } from './purchase-notice';
 import { usePurchaseFlow } from './purchase-provider';
 
@@ -31,7 +31,7 @@ function NoticeScreen({ notice, children }: { notice: Notice; children: ReactNod
   const { icon, title, text } = notice;
   useAnnouncement(title);
   return (
-    <Screen header={<CloseButton />}>
+    <Screen header={<PaywallCloseButton />}>
       <StateMessage illustration="pro-group" icon={icon} title={title} text={text}>
         {children}
       </StateMessage>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Hero } from '../../ui/hero';
 import { Illustration } from '../../ui/illustration';
 import { Column } from '../../ui/layout';
@@ -24,11 +24,12 @@ export function PaywallFrame({ title, text, footer, children }: PaywallFrameProp
   const isFooterFixed = height / fontScale >= MIN_FIXED_FOOTER_HEIGHT;
   return (
     <Screen
-      gap={12}
-      header={<CloseButton />}
+      header={<PaywallCloseButton />}
       hero={
-        <Hero color="primaryTint" heightRatio={0.22}>
-          <Illustration name="pro-group" />
+        <Hero color="primaryTint" heightRatio={0.24}>
+          <View style={styles.picture}>
+            <Illustration name="pro-group" />
+          </View>
         </Hero>
       }
       footer={isFooterFixed && footer}
@@ -43,3 +44,17 @@ export function PaywallFrame({ title, text, footer, children }: PaywallFrameProp
     </Screen>
   );
 }
+
+export function PaywallCloseButton(): ReactElement {
+  return (
+    <View style={styles.closeButton}>
+      <CloseButton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  closeButton: { alignSelf: 'flex-end' },
+  // The scale moves the illustration's transparent margin outside the hero.
+  picture: { flex: 1, transform: [{ scale: 1.38 }] },
+});

@@ -33,6 +33,6 @@ export const HEADLINE_BY_REASON: Record<PaywallReason, { title: string; text: st
     text: 'Free guides have words but no pictures.',
   },
   toy_rescue: { title: 'Rescue toys with Pro', text: 'Repair, recycle or reuse a broken toy.' },
-  settings: { title: 'Build more with Pro', text: 'One plan for every device you sign in on.' },
+  settings: { title: 'Build more with Pro', text: 'One plan for all your devices.' },
   lifetime_switch: { title: 'Switch to Lifetime', text: 'Pay once and keep Pro for good.' },
 };

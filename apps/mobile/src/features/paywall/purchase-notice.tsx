@@ -36,7 +36,7 @@ export const PURCHASE_NOTICES = {
   unverified: {
     tone: 'caution',
     icon: CircleAlert,
-    title: 'We couldn’t confirm your purchase yet',
+    title: 'Purchase not confirmed yet',
     text: 'Your payment is safe, and you won’t be charged again. Check your connection and try again. We’ll also try each time you open the app.',
   },
   unreachable: {

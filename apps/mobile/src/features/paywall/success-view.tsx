@@ -1,4 +1,3 @@
-import { MotiView } from 'moti';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../platform/services-context';
@@ -6,6 +5,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Illustration } from '../../ui/illustration';
 import { Divider } from '../../ui/layout';
+import { MotiView } from '../../ui/moti-view';
 import { Screen } from '../../ui/screen';
 import { Heading } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
@@ -17,24 +17,29 @@ import { SubscriptionReminder } from './subscription-reminder';
 
 const TITLE = 'Welcome to Pro!';
 
+// Confetti has a fixed size, so a short screen scales it down together with the picture.
+const CONFETTI_HEIGHT = 250;
+
 export function SuccessView({ wasSubscriber }: { wasSubscriber: boolean }): ReactElement {
   const { device } = useServices();
   const goBack = useGoBack();
-  const pictureHeight = Math.min(240, useWindowDimensions().height * 0.25);
+  const pictureHeight = Math.min(CONFETTI_HEIGHT, useWindowDimensions().height * 0.28);
   useAnnouncement(TITLE);
   useEffect(() => device.playHaptic('success'), [device]);
 
   return (
     <Screen footer={<Button label="Continue" onPress={goBack} />}>
       <View style={styles.content}>
-        <MotiView
-          from={{ scale: 0.6 }}
-          animate={{ scale: 1 }}
-          style={[styles.picture, { height: pictureHeight }]}
-        >
-          <Illustration name="balloon-racer" discColor="accentSoft" />
-          <Confetti />
-        </MotiView>
+        <View style={[styles.pictureArea, { height: pictureHeight }]}>
+          <MotiView
+            from={{ scale: 0.4 }}
+            animate={{ scale: pictureHeight / CONFETTI_HEIGHT }}
+            style={styles.picture}
+          >
+            <Illustration name="balloon-racer" discColor="accentSoft" />
+            <Confetti />
+          </MotiView>
+        </View>
         <Heading variant="title" align="center">
           {TITLE}
         </Heading>
@@ -51,5 +56,6 @@ export function SuccessView({ wasSubscriber }: { wasSubscriber: boolean }): Reac
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: 16 },
-  picture: { aspectRatio: 4 / 3, alignSelf: 'center' },
+  pictureArea: { alignItems: 'center', justifyContent: 'center' },
+  picture: { width: 280, height: 210 },
 });

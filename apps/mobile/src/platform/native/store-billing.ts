@@ -5,7 +5,6 @@ import {
   getAvailablePurchases,
   getPendingTransactionsIOS,
   initConnection,
-  isUserCancelledError,
   purchaseErrorListener,
   purchaseUpdatedListener,
   requestPurchase,
@@ -140,7 +139,8 @@ export function createStoreBilling(): Billing {
         const transactions = convertPurchases(await getAvailablePurchases());
         return { status: 'restored', transactions };
       } catch (error) {
-        return { status: isUserCancelledError(error) ? 'cancelled' : 'unreachable' };
+        const isCancelled = (error as ExpoPurchaseError).code === ErrorCode.UserCancelled;
+        return { status: isCancelled ? 'cancelled' : 'unreachable' };
       }
     },
 
