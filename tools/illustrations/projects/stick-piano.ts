@@ -18,15 +18,14 @@ import type { Illustration, Point } from '../kit';
 import {
   BOOK,
   CRAFT_STICK,
-  createBlock,
   createBook,
   createCraftStick,
   createPen,
   createPrintedText,
-  mirrorObject,
   PEN,
   translateObject,
 } from '../parts';
+import { createTable } from './shared/table';
 
 interface PianoKey {
   label: string;
@@ -45,6 +44,7 @@ const KEYS = [
 const KEY_TOP = CRAFT_STICK.thickness + 0.02;
 // The book and the table are below life size, so that the keys fill the picture.
 const BOOK_SCALE = 0.65;
+const TABLE_SIZE: Point = [17, 5, 10];
 const TABLE_VIEW = { viewpoint: [0.6, 0.75, 1], hasGroundShadow: false } as const;
 
 function createMarkedStick({ x, overhang, color }: PianoKey): Object3D {
@@ -72,13 +72,6 @@ function createKey(key: PianoKey): Object3D {
       rotation: [-90, 0, 0],
     }),
   );
-}
-
-function createTable(): Object3D {
-  const legs = [-1.5, -8.5].map((z) =>
-    mirrorObject(createBlock([1.4, 3, 1.4], [7, -4.2, z], palette.cork), 'x'),
-  );
-  return createGroup(createBlock([17, 1.2, 10], [0, -1.2, -5], palette.wood), ...legs);
 }
 
 function createTapedKeys(): Object3D[] {
@@ -122,7 +115,7 @@ function createPluckingHand(key: PianoKey): Object3D {
 }
 
 function createPiano(): Object3D {
-  return createGroup(createTable(), ...createTapedKeys(), createClampBook());
+  return createGroup(createTable(TABLE_SIZE), ...createTapedKeys(), createClampBook());
 }
 
 export const cover: Illustration = () => ({
@@ -152,10 +145,10 @@ export const steps: Illustration[] = [
     ],
     viewpoint: [0.1, 1.6, 1],
   }),
-  () => ({ objects: [createTable(), markNew(...createTapedKeys())], ...TABLE_VIEW }),
+  () => ({ objects: [createTable(TABLE_SIZE), markNew(...createTapedKeys())], ...TABLE_VIEW }),
   () => ({
     objects: [
-      createTable(),
+      createTable(TABLE_SIZE),
       ...createTapedKeys(),
       markNew(createClampBook()),
       createPressingHand(),
