@@ -78,3 +78,9 @@ test('Paywall for a subscriber', async ({ app, page }) => {
   await app.waitForText('Pro Lifetime');
   await captureScreen(page, 'paywall-lifetime-success');
 });
+
+test('Plan section in Settings', async ({ app, page }) => {
+  await app.pressButton('Settings');
+  await app.pressButton('Restore purchases');
+  await captureScreen(page, 'paywall-settings', page.getByText('Free plan'));
+});

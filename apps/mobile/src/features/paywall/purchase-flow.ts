@@ -94,9 +94,12 @@ export class PurchaseFlow {
     await this.verifyInBackground([...this.unverifiedTransactions.values()]);
   }
 
-  /** Keeps `unverified`, so that the Paywall never offers a second payment. */
+  /**
+   * Keeps `unverified`, so that the Paywall never offers a second payment. Ends `purchasing`, so
+   * that a payment sheet that sent no update does not block the next purchase.
+   */
   dismissResult(): void {
-    if (isFlowBusy(this.state) || this.state.status === 'unverified') return;
+    if (['restoring', 'verifying', 'unverified'].includes(this.state.status)) return;
     this.setState({ status: 'idle' });
   }
 

@@ -1,3 +1,4 @@
+import { MotiView } from 'moti';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../platform/services-context';
@@ -5,7 +6,6 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Illustration } from '../../ui/illustration';
 import { Divider } from '../../ui/layout';
-import { MotiView } from '../../ui/moti-view';
 import { Screen } from '../../ui/screen';
 import { Heading } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
