@@ -47,6 +47,24 @@ export class PreviewApp {
     return this.pressButton('Use the sample tray');
   }
 
+  /** Fills the screen's empty PhotoField. */
+  async addPhoto() {
+    await this.pressButton('Add photo');
+    await this.pressButton('Take a photo');
+    await this.chooseSampleTray();
+    await expect(this.getControl('button', 'Change photo')).toBeVisible();
+  }
+
+  /** Scrolls a virtualized list until it has rendered the button. */
+  async scrollToButton(name) {
+    await expect(this.page.getByRole('progressbar')).toBeHidden();
+    await this.page.mouse.move(200, 400);
+    await expect(async () => {
+      await this.page.mouse.wheel(0, 300);
+      await expect(this.getControl('button', name)).toBeVisible({ timeout: 100 });
+    }).toPass({ intervals: [100], timeout: 60_000 });
+  }
+
   async holdAdultButton() {
     await this.getControl('button', 'Grown-up: hold here').hover();
     await this.page.mouse.down();

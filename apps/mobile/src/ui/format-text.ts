@@ -16,3 +16,12 @@ export function formatList(items: readonly string[], conjunction: 'and' | 'or' =
   if (items.length <= 1) return items.join('');
   return `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
 }
+
+/** Returns the date in the device's locale, for example "Mar 5, 2027". */
+export function formatDate(timestamp: string): string {
+  return new Date(timestamp).toLocaleDateString(undefined, {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+  });
+}

@@ -1,4 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { StatusBar } from 'expo-status-bar';
 import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import {
@@ -11,6 +13,7 @@ import { createStylesHook } from './theme';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, type Spacing } from './tokens';
 
 const MIN_EDGE_PADDING = 16;
+const HERO_SCROLL_THRESHOLD = 48;
 
 interface ScreenPadding {
   top: number;
@@ -51,6 +54,7 @@ export function Screen({
   const styles = useScreenStyles();
   const padding = useScreenPadding();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <View style={styles.screen}>
@@ -69,6 +73,12 @@ export function Screen({
         tabIndex={0}
         bottomOffset={(footer ? footerHeight : 0) + 2 * MIN_EDGE_PADDING}
         keyboardShouldPersistTaps="handled"
+        onScroll={
+          hero
+            ? ({ nativeEvent }) =>
+                setIsScrolled(nativeEvent.contentOffset.y > HERO_SCROLL_THRESHOLD)
+            : undefined
+        }
         contentContainerStyle={styles.scrollContent}
       >
         {hero}
@@ -82,6 +92,7 @@ export function Screen({
           {children}
         </View>
       </KeyboardAwareScrollView>
+      {hero ? <HeroStatusBar isScrolled={isScrolled} /> : null}
       {footer ? (
         <KeyboardStickyView offset={{ opened: padding.bottom - MIN_EDGE_PADDING }}>
           <View
@@ -94,6 +105,15 @@ export function Screen({
       ) : null}
     </View>
   );
+}
+
+/** A hero is light in both themes. Once it scrolls away, a strip keeps content off the status bar. */
+function HeroStatusBar({ isScrolled }: { isScrolled: boolean }): ReactElement | null {
+  const styles = useScreenStyles();
+  const height = useSafeAreaInsets().top;
+  const isFocused = useIsFocused();
+  if (isScrolled) return <View style={[styles.statusBarStrip, { height }]} />;
+  return isFocused ? <StatusBar style="dark" /> : null;
 }
 
 export const useScreenStyles = createStylesHook((colors) => ({
@@ -111,6 +131,7 @@ export const useScreenStyles = createStylesHook((colors) => ({
     alignItems: 'flex-start',
     pointerEvents: 'box-none',
   },
+  statusBarStrip: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.background },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1 },
   footer: { gap: 8, paddingTop: 12, backgroundColor: colors.background },

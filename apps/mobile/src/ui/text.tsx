@@ -24,7 +24,10 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / textStyle.fontSize}
       {...textProps}
-      style={[textStyle, { color: colors[color], textAlign: align, flexShrink: 1 }]}
+      style={[
+        textStyle,
+        { color: colors[color], textAlign: align, flexShrink: 1, maxWidth: '100%' },
+      ]}
     />
   );
 }

@@ -64,7 +64,10 @@ function ToastMessage({
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[
+        styles.container,
+        { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
+      ]}
     >
       <MotiView
         from={{ translateY: 16 }}

@@ -1,6 +1,7 @@
 import { resolveMaterial } from '@kids-stem/domain';
+import { waitFor } from '@testing-library/react-native';
 import { createId } from '../../src/account';
-import { arrangeAccount } from './test-phone';
+import { arrangeAccount, createSignedInPhone } from './test-phone';
 
 /** Stores and syncs parts, given as `{ name: quantity }`. */
 export function arrangeParts(phone, quantitiesByName) {
@@ -35,4 +36,16 @@ export function arrangeBuild(phone, catalogProjectId, changes = {}) {
     await sync.syncNow();
     return activeProjectId;
   });
+}
+
+/** Signs in on a second phone, and returns it once `isSynced(store)` is true there. */
+export async function arrangeSecondPhone(server, { email }, isSynced) {
+  const phone = await createSignedInPhone(server, { email });
+  await arrangeAccount(phone, ({ store, sync }) =>
+    waitFor(async () => {
+      await sync.syncNow();
+      expect(isSynced(store)).toBe(true);
+    }),
+  );
+  return phone;
 }

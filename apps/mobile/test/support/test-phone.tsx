@@ -47,15 +47,16 @@ export async function createSignedInPhone(
   server: TestServer,
   { email = createEmail(), isPro = false } = {},
 ) {
-  const phone = { ...createPhone(server), email };
+  const phone = createPhone(server);
   if (isPro) await server.control.setPlan(email, 'pro_lifetime');
 
   const sessionManager = new SessionManager(phone);
   await sessionManager.requestCode(email);
   const { code } = await server.control.getLatestMail(email);
   await sessionManager.signIn({ email, code });
+  const { userId } = sessionManager.findAccount();
   await sessionManager.suspendSession();
-  return phone;
+  return { ...phone, email, userId };
 }
 
 /** Runs `arrange` on the phone's Account while the app is not running, and returns its result. */

@@ -42,3 +42,27 @@ export async function enterText(label, text) {
 export function openLink(href) {
   act(() => router.navigate(href));
 }
+
+/** Goes from Home to Confirm with the fake recognizer's result. */
+export async function scanPhoto() {
+  await pressButton('Scan materials');
+  await pressButton('Take a photo');
+  await screen.findByRole('button', { name: 'Find projects' });
+}
+
+/** Fills the screen's empty PhotoField from the camera. */
+export async function addPhoto() {
+  await pressButton('Add photo');
+  await pressButton('Take a photo');
+  await screen.findByRole('button', { name: 'Change photo' });
+}
+
+/** Returns the labels of the buttons whose name matches `name`, in screen order. */
+export function listButtonLabels(name) {
+  return screen.queryAllByRole('button', { name }).map(({ props }) => props.accessibilityLabel);
+}
+
+/** Returns "Name ×quantity" for each visible row of the Parts Box. */
+export function listPartRows() {
+  return listButtonLabels(/×\d+,/).map((label) => label.split(',')[0]);
+}

@@ -15,6 +15,7 @@ import { Column, Divider, Row } from '../../ui/layout';
 import { MaterialPicture } from '../../ui/material-picture';
 import { Tag, type TagProps } from '../../ui/tag';
 import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { TextButton } from '../../ui/text-button';
 import { useShowToast } from '../../ui/toast';
 import { Toggle } from '../../ui/toggle';
@@ -74,13 +75,9 @@ export function DraftItemCard({ item }: DraftItemProps): ReactElement {
           style={styles.identity}
         >
           <MaterialPicture materialId={item.materialId} size={64} />
-          <Column fill gap={2} align="flex-start">
-            <Text variant="subheading">{capitalizeText(item.name)}</Text>
-            <Text variant="caption" color="textSecondary">
-              {CATEGORY_LABELS[item.category]}
-            </Text>
+          <TitledText title={capitalizeText(item.name)} text={CATEGORY_LABELS[item.category]}>
             <Tag {...getConfidenceTag(item)} />
-          </Column>
+          </TitledText>
         </Touchable>
         {!isCompact && stepper}
       </Row>

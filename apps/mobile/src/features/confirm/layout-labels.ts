@@ -26,34 +26,44 @@ interface Label extends Rectangle {
 
 export function scaleBox(box: BoundingBox, photoSize: Size): Rectangle {
   return {
-    left: box.x * photoSize.width,
-    top: box.y * photoSize.height,
-    width: box.width * photoSize.width,
-    height: box.height * photoSize.height,
+    left: Math.round(box.x * photoSize.width),
+    top: Math.round(box.y * photoSize.height),
+    width: Math.round(box.width * photoSize.width),
+    height: Math.round(box.height * photoSize.height),
   };
 }
 
 /**
  * Positions one label per target inside the photo, above or below one of the target's boxes. It
- * takes the first position that does not cover an earlier label, when there is one.
+ * prefers a position that covers nothing, and then one that covers no other label.
  */
 export function layoutLabels(targets: LabelTarget[], photoSize: Size): Label[] {
+  const boxes = targets
+    .flatMap(({ boundingBoxes }) => boundingBoxes)
+    .map((box) => scaleBox(box, photoSize));
   const labels: Label[] = [];
   for (const target of targets) {
     const candidates = listCandidates(target, photoSize);
     const label =
-      candidates.find((candidate) => !labels.some((other) => isOverlapping(candidate, other))) ??
+      findUnobstructed(candidates, [...labels, ...boxes]) ??
+      findUnobstructed(candidates, labels) ??
       candidates[0];
     if (label) labels.push(label);
   }
   return labels;
 }
 
+function findUnobstructed(candidates: Label[], obstacles: Rectangle[]): Label | undefined {
+  return candidates.find(
+    (candidate) => !obstacles.some((obstacle) => isOverlapping(candidate, obstacle)),
+  );
+}
+
 function listCandidates({ text, boundingBoxes }: LabelTarget, photoSize: Size): Label[] {
   const width = Math.min(MAX_LABEL_WIDTH, text.length * CHARACTER_WIDTH + LABEL_PADDING);
   return boundingBoxes
     .map((box) => scaleBox(box, photoSize))
-    .sort((first, second) => first.top - second.top)
+    .sort((first, second) => first.left - second.left)
     .flatMap((box) =>
       [box.top - LABEL_HEIGHT, box.top + box.height].map((top) => ({
         text,

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { MaterialPicture } from '../../ui/material-picture';
-import { Heading, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme';
 import { radii } from '../../ui/tokens';
 import { CONCEPTS } from '../projects/concepts';
 import { formatSupply, listSupplies, type StepProps, type Supply } from './step-content';
+import { StepInstruction } from './step-instruction';
 import { StepNotices } from './step-notices';
 import { StepPicture } from './step-picture';
-import { StepText } from './step-text';
 
 /** Pro's layout: one large picture with a parts inset, and the detailed text. */
 export function PictureStep({
@@ -36,33 +36,6 @@ export function PictureStep({
       />
       <StepNotices project={project} step={step} />
     </>
-  );
-}
-
-interface StepInstructionProps {
-  stepNumber: number;
-  stepCount: number;
-  title: string;
-  text: string;
-}
-
-export function StepInstruction({
-  stepNumber,
-  stepCount,
-  title,
-  text,
-}: StepInstructionProps): ReactElement {
-  const progressText = `Step ${stepNumber} of ${stepCount}`;
-  return (
-    <Column gap={4}>
-      <View accessible role="group" aria-label={progressText}>
-        <Text variant="captionStrong" color="primaryText">
-          {progressText.toUpperCase()}
-        </Text>
-      </View>
-      <Heading variant="title">{title}</Heading>
-      <StepText text={text} variant="guide" />
-    </Column>
   );
 }
 

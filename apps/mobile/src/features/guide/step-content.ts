@@ -5,7 +5,7 @@ import {
   type ProjectStep,
 } from '@kids-stem/domain';
 import { capitalizeText } from '../../ui/format-text';
-import { getMaterialName } from '../materials/material-text';
+import { getMaterialName, getToolName } from '../materials/material-text';
 import { listSubstituteNotes } from '../projects/substitutes';
 
 export interface StepProps {
@@ -38,7 +38,7 @@ export function listSupplies({ project, step }: StepProps): Supply[] {
   });
   const tools = step.toolIds.map((id) => ({
     id,
-    name: project.tools[project.toolIds.indexOf(id)] ?? id,
+    name: getToolName(id),
     quantity: null,
   }));
   return [...parts, ...tools];

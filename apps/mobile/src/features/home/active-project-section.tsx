@@ -8,7 +8,8 @@ import { Icon } from '../../ui/icon';
 import { Illustration } from '../../ui/illustration';
 import { Column, Row } from '../../ui/layout';
 import { PictureFrame } from '../../ui/picture-frame';
-import { Heading, Text } from '../../ui/text';
+import { Heading } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { TextButton } from '../../ui/text-button';
 import { formatStepProgress, ProjectProgress } from '../projects/project-progress';
 
@@ -63,12 +64,7 @@ function IdeasCard(): ReactElement {
         <PictureFrame color="pictureBlue" width={88} aspectRatio={4 / 3}>
           <Illustration name="balloon-racer" />
         </PictureFrame>
-        <Column fill gap={2}>
-          <Text variant="subheading">Find your next build</Text>
-          <Text variant="caption" color="textSecondary">
-            Pick what you have, no scan needed.
-          </Text>
-        </Column>
+        <TitledText title="Find your next build" text="Pick what you have, no scan needed." />
         <Icon icon={ChevronRight} color="textSecondary" />
       </Row>
     </PressableCard>

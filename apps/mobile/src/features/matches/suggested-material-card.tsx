@@ -2,9 +2,9 @@ import { findMaterial, type SuggestedMaterial } from '@kids-stem/domain';
 import type { ReactElement } from 'react';
 import { Card } from '../../ui/card';
 import { formatCount } from '../../ui/format-text';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { MaterialPicture } from '../../ui/material-picture';
-import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 
 export function SuggestedMaterialCard({
   materialId,
@@ -16,14 +16,10 @@ export function SuggestedMaterialCard({
     <Card padding={12}>
       <Row gap={12}>
         <MaterialPicture materialId={materialId} size={64} />
-        <Column fill gap={2}>
-          <Text variant="subheading">
-            Look for {material.isBulk ? material.name : material.pluralName}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            That would make {formatCount(projectCount, 'more project')} ready to build.
-          </Text>
-        </Column>
+        <TitledText
+          title={`Look for ${material.isBulk ? material.name : material.pluralName}`}
+          text={`That would make ${formatCount(projectCount, 'more project')} ready to build.`}
+        />
       </Row>
     </Card>
   );

@@ -11,10 +11,10 @@ import { Button } from '../../ui/button';
 import { PressableCard } from '../../ui/card';
 import { capitalizeText } from '../../ui/format-text';
 import { Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { ListScreen } from '../../ui/list-screen';
 import { MaterialPicture } from '../../ui/material-picture';
-import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { SearchField } from '../../ui/text-field';
 import { useColumnCount } from '../../ui/use-column-count';
 import { ITEM_ERROR_TEXT } from './material-text';
@@ -125,17 +125,14 @@ function TypedItemCard({ verb, item, onPress }: TypedItemCardProps): ReactElemen
       <PressableCard label={`${verb} “${item.name}${quantityText}”`} onPress={onPress} padding={8}>
         <Row gap={12}>
           <MaterialPicture materialId={item.materialId} size={56} />
-          <Column fill>
-            <Text variant="subheading">
-              {capitalizeText(item.name)}
-              {quantityText}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {item.materialId === null
+          <TitledText
+            title={`${capitalizeText(item.name)}${quantityText}`}
+            text={
+              item.materialId === null
                 ? 'We’ll keep it as you typed it'
-                : `Tap to ${verb.toLowerCase()}`}
-            </Text>
-          </Column>
+                : `Tap to ${verb.toLowerCase()}`
+            }
+          />
           <Icon icon={CirclePlus} size={28} color="primaryText" />
         </Row>
       </PressableCard>

@@ -1,8 +1,11 @@
 import {
   findMaterial,
+  getTool,
   MAX_NAME_LENGTH,
   MAX_QUANTITY,
   MIN_QUANTITY,
+  nameSchema,
+  toolIdSchema,
   type Category,
   type Condition,
   type ItemTextError,
@@ -45,4 +48,15 @@ export function formatMaterialAmount(materialId: string, quantity: number): stri
   if (material?.isBulk) return `some ${name}`;
   if (quantity > 1) return `${quantity} ${material?.pluralName ?? name}`;
   return `${VOWEL_SOUND.test(name) ? 'an' : 'a'} ${name}`;
+}
+
+/** Returns null when `name` is valid. */
+export function getNameErrorText(name: string): string | null {
+  if (nameSchema.safeParse(name).success) return null;
+  return name.trim() === '' ? ITEM_ERROR_TEXT.empty_name : ITEM_ERROR_TEXT.name_too_long;
+}
+
+export function getToolName(toolId: string): string {
+  const knownToolId = toolIdSchema.safeParse(toolId);
+  return knownToolId.success ? getTool(knownToolId.data).name : getMaterialName(toolId);
 }

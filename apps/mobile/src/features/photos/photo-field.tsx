@@ -15,7 +15,7 @@ import { PickerFailureNotice } from './picker-failure-notice';
 import { StoredImage } from './stored-image';
 import { usePhotoPicker } from './use-photo-picker';
 
-const FIELD_SIZE = 104;
+export const PHOTO_FIELD_SIZE = 104;
 
 interface PhotoFieldProps {
   kind: UploadKind;
@@ -89,8 +89,8 @@ function PhotoSheet({
 
 const useStyles = createStylesHook((colors) => ({
   emptyField: {
-    width: FIELD_SIZE,
-    minHeight: FIELD_SIZE,
+    width: PHOTO_FIELD_SIZE,
+    minHeight: PHOTO_FIELD_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
@@ -100,8 +100,8 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.button,
   },
   filledField: {
-    width: FIELD_SIZE,
-    height: FIELD_SIZE,
+    width: PHOTO_FIELD_SIZE,
+    height: PHOTO_FIELD_SIZE,
     borderRadius: radii.button,
     backgroundColor: colors.surfaceMuted,
     overflow: 'hidden',

@@ -9,16 +9,14 @@ import type { ReactElement } from 'react';
 import { usePlan } from '../../account';
 import { BulletList } from '../../ui/bullet-list';
 import { Callout } from '../../ui/callout';
-import { Card } from '../../ui/card';
-import { capitalizeText } from '../../ui/format-text';
 import { Column, Row } from '../../ui/layout';
-import { MaterialPicture } from '../../ui/material-picture';
 import { Panel } from '../../ui/panel';
 import { Tag } from '../../ui/tag';
 import { Heading, Text } from '../../ui/text';
 import { GuidanceDisclaimer } from '../information/guidance-disclaimer';
 import { useOpenPaywall } from '../paywall/use-open-paywall';
 import { ProjectFacts } from '../projects/project-facts';
+import { ToolList } from '../projects/tool-list';
 import { MaterialList } from './material-list';
 
 const MESS_LABELS: Record<MessLevel, string> = {
@@ -47,21 +45,7 @@ export function ProjectOverview({ project }: { project: CatalogProjectResponse }
         <Text>{project.concept}</Text>
       </Panel>
       <MaterialList materials={project.materials} />
-      {project.tools.length > 0 && (
-        <Column gap={12}>
-          <Heading>Tools</Heading>
-          <Card padding={12}>
-            <Row gap={16} wrap>
-              {project.tools.map((toolName, index) => (
-                <Row key={toolName}>
-                  <MaterialPicture materialId={project.toolIds[index] ?? null} size={44} />
-                  <Text variant="bodyStrong">{capitalizeText(toolName)}</Text>
-                </Row>
-              ))}
-            </Row>
-          </Card>
-        </Column>
-      )}
+      <ToolList toolIds={project.toolIds} />
       {project.safetyNotes.length > 0 && (
         <Panel tone="caution" icon={ShieldCheck} title="Safety notes">
           <BulletList items={project.safetyNotes} />

@@ -129,14 +129,13 @@ function EmptyScan({ photoIssue, onRetake }: EmptyScanProps): ReactElement {
         </>
       }
     >
+      {photoIssue !== null && <PhotoAdvice photoIssue={photoIssue} />}
       <StateMessage
         illustration="empty-box"
         icon={SearchX}
         title="Nothing recognised — try better light or add items by hand"
         text="This didn’t use up a scan."
-      >
-        {photoIssue !== null && <PhotoAdvice photoIssue={photoIssue} />}
-      </StateMessage>
+      />
     </Screen>
   );
 }

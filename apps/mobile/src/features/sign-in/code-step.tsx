@@ -75,9 +75,14 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
           Check your e-mail
         </Heading>
       </Column>
-      <Text color="textSecondary" align="center">
-        We sent a code to <Text variant="bodyStrong">{email}</Text>. It works for 10 minutes.
-      </Text>
+      <Column>
+        <Text color="textSecondary" align="center">
+          Your code works for 10 minutes. We sent it to
+        </Text>
+        <Text variant="bodyStrong" align="center">
+          {email}
+        </Text>
+      </Column>
       <TextField
         label={`${SIGN_IN_CODE_LENGTH}-digit code`}
         isNumeric

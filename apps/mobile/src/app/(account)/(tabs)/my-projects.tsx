@@ -1,0 +1,1 @@
+export { MyProjectsScreen as default } from '../../../features/my-projects/my-projects-screen';

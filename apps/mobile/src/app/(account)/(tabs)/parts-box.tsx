@@ -1,0 +1,1 @@
+export { PartsBoxScreen as default } from '../../../features/parts/parts-box-screen';

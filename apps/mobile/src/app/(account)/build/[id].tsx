@@ -1,0 +1,1 @@
+export { CompletedBuildScreen as default } from '../../../features/my-projects/completed-build-screen';

@@ -1,0 +1,1 @@
+export { EditPartScreen as default } from '../../../features/parts/edit-part-screen';

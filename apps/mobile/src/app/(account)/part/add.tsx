@@ -1,0 +1,1 @@
+export { AddPartsScreen as default } from '../../../features/parts/add-parts-screen';

@@ -1,0 +1,1 @@
+export { RescueScreen as default } from '../../../features/rescue/rescue-screen';

@@ -1,0 +1,1 @@
+export { RescueListScreen as default } from '../../../features/rescue/rescue-list-screen';

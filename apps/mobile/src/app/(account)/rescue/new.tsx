@@ -1,0 +1,1 @@
+export { NewRescueScreen as default } from '../../../features/rescue/new-rescue-screen';

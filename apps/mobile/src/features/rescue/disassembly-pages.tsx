@@ -1,0 +1,104 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useServices } from '../../platform/services-context';
+import { Button } from '../../ui/button';
+import { Callout } from '../../ui/callout';
+import { HoldButton } from '../../ui/hold-button';
+import { Panel } from '../../ui/panel';
+import { Text } from '../../ui/text';
+import { StepInstruction } from '../guide/step-instruction';
+import { StepPicture } from '../guide/step-picture';
+import { GuidanceDisclaimer } from '../information/guidance-disclaimer';
+import { ToolList } from '../projects/tool-list';
+import { RescuePage, type RescueProps } from './rescue-page';
+
+interface DisassemblyPagesProps extends RescueProps {
+  onBack: () => void;
+  onNext: () => void;
+}
+
+/** The preparation page, and then one page with an adult hold for each step. */
+export function DisassemblyPages({ rescue, onBack, onNext }: DisassemblyPagesProps): ReactElement {
+  const { device } = useServices();
+  const [stepNumber, setStepNumber] = useState(0);
+  const stepCount = rescue.stepDetails.length;
+  const step = rescue.stepDetails[stepNumber - 1];
+
+  useEffect(() => device.keepScreenAwake(), [device]);
+
+  if (!step)
+    return (
+      <PreparationPage
+        rescue={rescue}
+        onBack={onBack}
+        onNext={() => setStepNumber(1)}
+        onSkip={onNext}
+      />
+    );
+  return (
+    <RescuePage
+      key={stepNumber}
+      rescue={rescue}
+      title="Open it up"
+      onBack={() => setStepNumber(stepNumber - 1)}
+      footer={
+        <HoldButton
+          onConfirm={stepNumber === stepCount ? onNext : () => setStepNumber(stepNumber + 1)}
+        />
+      }
+    >
+      <StepPicture
+        imageKey={step.imageKey}
+        signedUrl={step.imageUrl}
+        description={step.imageHint}
+        color="pictureBlue"
+      />
+      <StepInstruction
+        stepNumber={stepNumber}
+        stepCount={stepCount}
+        title={step.title}
+        text={step.text}
+      />
+      {step.caution !== null && (
+        <Callout tone="caution" icon={TriangleAlert} title="Take care" text={step.caution} />
+      )}
+    </RescuePage>
+  );
+}
+
+function PreparationPage({
+  rescue,
+  onBack,
+  onNext,
+  onSkip,
+}: DisassemblyPagesProps & { onSkip: () => void }): ReactElement {
+  const simplestFix = rescue.symptoms.find(({ id }) => id === rescue.symptom)?.fixes[0];
+  return (
+    <RescuePage
+      rescue={rescue}
+      title="Before you open it"
+      onBack={onBack}
+      footer={
+        <>
+          <Button label="Show me the steps" onPress={onNext} />
+          <Button label="Decide without opening" variant="secondary" onPress={onSkip} />
+        </>
+      }
+    >
+      {simplestFix !== undefined && (
+        <Panel tone="primary" icon={Lightbulb} title="Try this first">
+          <Text>{simplestFix}</Text>
+        </Panel>
+      )}
+      <ToolList toolIds={rescue.toolIds} />
+      <Callout
+        tone="caution"
+        icon={TriangleAlert}
+        title="A grown-up does every step"
+        text="Work on a clear table, and keep loose pieces in a tray, away from young children."
+      />
+      <GuidanceDisclaimer />
+    </RescuePage>
+  );
+}
