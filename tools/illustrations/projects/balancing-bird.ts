@@ -159,6 +159,7 @@ export const steps: Illustration[] = [
       createDimension([0, 0, 9.2], [9, 0, 9.2], '9 cm'),
       createDimension([11.2, 0, -4], [11.2, 0, 8], '12 cm'),
       createDimension([-2, 0, -4], [-2, 0, 0], '4 cm'),
+      createDimension([3.5, 0.2, 1.4], [5, 0.2, 4.2], '3 cm', { labelOffsetPx: [150, -80] }),
       createLabel([0, 0, 0], 'Beak', [-170, 130]),
     ],
     viewpoint: viewpoints.top,

@@ -9,6 +9,7 @@ import {
   createDimension,
   createDot,
   createGroup,
+  createHand,
   createHelixPoints,
   createRectanglePoints,
   createRectangularSheet,
@@ -236,9 +237,13 @@ export const steps: Illustration[] = [
   () => ({
     objects: [
       createBalloonRacer(),
-      createAirPuff([-21, DECK_HEIGHT + 0.3, 0], [-15, DECK_HEIGHT + 0.3, 0]),
+      createHand([-14, DECK_HEIGHT + STRAW.radius, 0], {
+        pose: 'point',
+        wristDirection: [-1, 0.5, 0],
+        scale: 0.8,
+      }),
       createArrow([
-        [-13, DECK_HEIGHT + 2.4, 0],
+        [-12, DECK_HEIGHT + 2.4, 0],
         [-5, DECK_HEIGHT + 2.4, 0],
       ]),
     ],

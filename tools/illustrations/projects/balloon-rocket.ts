@@ -94,16 +94,16 @@ function createExhaust(): Object3D {
   );
 }
 
-/** Creates a miniature chair that faces +X, with the top rail of its back at the origin. */
+/** Creates a miniature chair that faces +X, with the lower rail of its back at the origin. */
 function createChair(): Object3D {
   const legs = createGroup(
-    createBlock([0.9, 17, 0.9], [0, -16, 3.4], palette.cork),
-    createBlock([0.9, 8, 0.9], [6.6, -16, 3.4], palette.cork),
+    createBlock([0.9, 17, 0.9], [0, -11.4, 3.4], palette.cork),
+    createBlock([0.9, 8, 0.9], [6.6, -11.4, 3.4], palette.cork),
   );
   return createGroup(
     mirrorObject(legs, 'z'),
-    createBlock([8, 0.9, 8], [3.4, -8.4, 0], palette.wood, 0.3),
-    ...[-0.6, -4].map((y) => createBlock([0.5, 1.2, 6.8], [0, y, 0], palette.wood)),
+    createBlock([8, 0.9, 8], [3.4, -3.8, 0], palette.wood, 0.3),
+    ...[-0.6, 4].map((y) => createBlock([0.5, 1.2, 6.8], [0, y, 0], palette.wood)),
     createCord(createRingPoints([0, 0, 0], 'z', 0.72), STRING_STYLE),
     createKnot([-0.9, 0, 0], { ...STRING_STYLE, radius: 0.16 }),
   );
@@ -128,7 +128,7 @@ export const steps: Illustration[] = [
         createRange(-10, 10, 41).map((x) => [x, 0.1, 5 + 1.4 * Math.sin(1.5 * x)]),
         STRING_STYLE,
       ),
-      createDimension([-10, 0, 8], [10, 0, 8], '3 m'),
+      createDimension([-10, 0, 8], [10, 0, 8], '4 m'),
     ],
     viewpoint: viewpoints.top,
   }),
@@ -150,14 +150,15 @@ export const steps: Illustration[] = [
         createGroup(
           translateObject(createChair(), [17, 0, 0]),
           createArrow([
-            [17, 4.5, 0],
-            [24, 4.5, 0],
+            [17, 9, 0],
+            [24, 9, 0],
           ]),
         ),
         'x',
       ),
       createTrack(-17, 17),
       createGuide(),
+      createLabel([-8, 0, 0], 'Waist high', [110, 130]),
     ],
     viewpoint: MID_AIR_VIEW.viewpoint,
   }),

@@ -4,6 +4,7 @@ import {
   createArrow,
   createBandWrap,
   createCurvedArrow,
+  createDimension,
   createGroup,
   createHand,
   createLabel,
@@ -143,6 +144,9 @@ export const steps: Illustration[] = [
         [3, 0.7, 3],
         [-1.4, 0.7, 3],
       ]),
+      createDimension([HINGE_X, 0, 1.4], [STACK_X - CRAFT_STICK.width / 2, 0, 1.4], '3 cm', {
+        labelOffsetPx: [0, 100],
+      }),
     ],
     viewpoint: VIEWPOINT,
   }),

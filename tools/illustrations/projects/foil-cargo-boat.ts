@@ -22,7 +22,7 @@ import {
   palette,
   viewpoints,
 } from '../kit';
-import type { Illustration, Point } from '../kit';
+import type { Illustration, Point, Point2 } from '../kit';
 import {
   COIN,
   createBasin,
@@ -33,7 +33,7 @@ import {
 } from '../parts';
 
 const FOIL = { stock: 'foil' } as const;
-const HALF_FLOOR = 3;
+const HALF_FLOOR = 2.5;
 const WALL_HEIGHT = 2;
 const HALF_SHEET = HALF_FLOOR + WALL_HEIGHT;
 const WATER_LEVEL = 4;
@@ -78,10 +78,15 @@ function createHull(stage: keyof typeof FOLD_STAGES, { hasNewCorners = false } =
   );
 }
 
-function createCargo(): Object3D[] {
-  return convertToPoints(createRectanglePoints(2.7, 2.7), WATER_LEVEL + 0.35).map((position) =>
-    translateObject(createCoin(), position),
+function createCoinStack([x, z]: Point2, coinCount: number): Object3D {
+  const coins = Array.from({ length: coinCount }, (_, index) =>
+    translateObject(createCoin(), [
+      x + 0.08 * (index % 2),
+      WATER_LEVEL + 0.35 + index * COIN.thickness,
+      z,
+    ]),
   );
+  return createGroup(...coins);
 }
 
 // The floor is drawn at the surface, because a lower floor would show water inside the hull.
@@ -108,35 +113,31 @@ export const cover: Illustration = () => ({
   objects: [
     createRipples(),
     createFloatingBoat(),
-    ...[0, 1, 2, 3].map((layer) =>
-      translateObject(createGroup(...createCargo()), [
-        0.12 * (layer % 2),
-        layer * COIN.thickness,
-        0,
-      ]),
+    ...createRectanglePoints(2 * COIN.radius, 2 * COIN.radius).map((center) =>
+      createCoinStack(center, 3),
     ),
   ],
-  viewpoint: [0.62, 0.95, 1],
+  viewpoint: [0.62, 1.15, 1],
   hasGroundShadow: false,
 });
 
 export const steps: Illustration[] = [
   () => ({
     objects: [
-      createSheet(createRectanglePoints(15, 13, [2.5, -1.5]), FOIL),
+      createSheet(createRectanglePoints(14, 12, [2.5, -1.5]), FOIL),
       createCutLine(
         convertToPoints(
           [
-            [5, 5],
-            [5, -5],
-            [-5, -5],
+            [HALF_SHEET, HALF_SHEET],
+            [HALF_SHEET, -HALF_SHEET],
+            [-HALF_SHEET, -HALF_SHEET],
           ],
           0.3,
         ),
       ),
-      createBadge([5, 0.3, -5], 'scissors'),
-      createDimension([-5, 0, 6.4], [5, 0, 6.4], '10 cm'),
-      createDimension([-7.2, 0, -5], [-7.2, 0, 5], '10 cm'),
+      createBadge([HALF_SHEET, 0.3, -HALF_SHEET], 'scissors'),
+      createDimension([-HALF_SHEET, 0, 5.9], [HALF_SHEET, 0, 5.9], '9 cm'),
+      createDimension([-6.5, 0, -HALF_SHEET], [-6.5, 0, HALF_SHEET], '9 cm'),
     ],
     viewpoint: viewpoints.high,
   }),
@@ -147,7 +148,9 @@ export const steps: Illustration[] = [
         closePath(convertToPoints(createRectanglePoints(2 * HALF_FLOOR, 2 * HALF_FLOOR), 0.3)),
       ),
       repeatAroundY(createCurvedArrow([HALF_SHEET + 0.6, 0.6, 0], [4.2, 3, 0], [0.4, 0.3, 0]), 4),
-      createDimension([-2, 0.1, -3], [-2, 1.7, -4.15], '2 cm', { labelOffsetPx: [-40, -170] }),
+      createDimension([-1.5, 0.1, -HALF_FLOOR], [-1.5, 1.7, -3.65], '2 cm', {
+        labelOffsetPx: [-40, -170],
+      }),
     ],
     viewpoint: [0.62, 1, 1],
   }),
@@ -155,12 +158,12 @@ export const steps: Illustration[] = [
     objects: [
       createHull('pinched', { hasNewCorners: true }),
       createArrow([
-        [5.8, 1.5, 2.4],
-        [4.4, 1.5, 3.7],
+        [5.3, 1.5, 1.9],
+        [3.9, 1.5, 3.2],
       ]),
       createArrow([
-        [2.2, 1.5, 5.8],
-        [3.6, 1.5, 4.4],
+        [1.7, 1.5, 5.3],
+        [3.1, 1.5, 3.9],
       ]),
     ],
     viewpoint: [0.25, 0.9, 1],
@@ -168,7 +171,7 @@ export const steps: Illustration[] = [
   () => ({
     objects: [
       createHull('finished', { hasNewCorners: true }),
-      repeatAroundY(createCurvedArrow([4.6, 2, 4.4], [3.7, 2, 1.1], [0.9, 0, -0.3]), 4),
+      repeatAroundY(createCurvedArrow([4.1, 2, 3.9], [3.2, 2, 0.6], [0.9, 0, -0.3]), 4),
     ],
     viewpoint: [0.62, 0.9, 1],
   }),
@@ -187,13 +190,17 @@ export const steps: Illustration[] = [
     objects: [
       createSmallBasin(),
       createFloatingBoat(),
-      markNew(...createCargo(), translateObject(createCoin(), [0, 13.5, 0])),
+      markNew(
+        createCoinStack([-0.35, 0], 1),
+        translateObject(createCoinStack([0.35, -0.2], 1), [0, COIN.thickness, 0]),
+        translateObject(createCoin(), [0, 13.5, 0]),
+      ),
       createArrow([
         [0, 11.8, 0],
         [0, 8, 0],
       ]),
     ],
-    viewpoint: [0.62, 1.15, 1],
+    viewpoint: [0.62, 1.4, 1],
     closeUp: { center: [0, 6.5, 0], radius: 7 },
   }),
 ];

@@ -24,18 +24,18 @@ import {
 import type { Illustration } from '../kit';
 import { createStraw, STRAW, translateObject } from '../parts';
 
-// The straws lie along X with their open ends at x = 0. The lengths give the notes C, D, E, G and A.
+// The straws lie along X with their open ends at x = 0. The lengths give a major pentatonic scale.
 const PIPES = [
-  { length: 16.5, color: palette.red },
-  { length: 14.7, color: palette.orange },
-  { length: 13.1, color: palette.green },
-  { length: 11, color: palette.blue },
-  { length: 9.8, color: palette.purple },
+  { length: 15, color: palette.red },
+  { length: 13.3, color: palette.orange },
+  { length: 12, color: palette.green },
+  { length: 10, color: palette.blue },
+  { length: 9, color: palette.purple },
 ];
 const PIPE_SPACING = 1.4;
 const LOOSE_SPACING = 2.6;
 const FLUTE_WIDTH = (PIPES.length - 1) * PIPE_SPACING;
-const BAND_X_POSITIONS = [3, 7] as const;
+const BAND_X_POSITIONS = [2.6, 6] as const;
 
 type Pipe = (typeof PIPES)[number];
 
@@ -95,7 +95,7 @@ export const steps: Illustration[] = [
         ]),
         createDimension([0, 0, -1.3], [pipe.length, 0, -1.3], `${pipe.length} cm`),
       ]),
-      createBadge([18.4, 0, -1.7], 'scissors'),
+      createBadge([17, 0, -1.7], 'scissors'),
     ],
     viewpoint: viewpoints.top,
   }),

@@ -26,7 +26,7 @@ import {
   viewpoints,
 } from '../kit';
 import type { Illustration, Point } from '../kit';
-import { createPen, createStraw, mirrorObject, PEN, STRAW, translateObject } from '../parts';
+import { createPen, createStraw, PEN, STRAW, translateObject } from '../parts';
 
 // The rocket's axis is X. Its open end is at x = 0.
 const PAPER = { color: palette.red };
@@ -35,6 +35,8 @@ const BODY_RADIUS = 0.55;
 const TUBE_LENGTH = 12;
 const NOSE_X = 10.5;
 const FIN_SIZE = 3;
+const FIN_ROOT_RADIUS = BODY_RADIUS + 0.04;
+const FIN_ANGLES = [0, 90, 180, 270];
 const LAUNCH_ANGLE = 32;
 
 function createTubeBody(length: number): Object3D {
@@ -70,12 +72,23 @@ function createSealedBody(): Object3D {
   return createGroup(createTubeBody(7.5), createNose());
 }
 
+function createFinSquare(): Object3D {
+  return createGroup(
+    createRectangularSheet(FIN_SIZE, FIN_SIZE, FIN_PAPER),
+    createCutLine([
+      [-1.5, 0.06, 1.5],
+      [1.5, 0.06, -1.5],
+    ]),
+    createBadge([1.8, 0, -1.8], 'scissors'),
+  );
+}
+
 function createFin(): Object3D {
   return createSheet(
     [
-      [0, BODY_RADIUS],
-      [FIN_SIZE, BODY_RADIUS],
-      [0, BODY_RADIUS + FIN_SIZE],
+      [0, FIN_ROOT_RADIUS],
+      [FIN_SIZE, FIN_ROOT_RADIUS],
+      [0, FIN_ROOT_RADIUS + FIN_SIZE],
     ],
     FIN_PAPER,
   );
@@ -86,7 +99,10 @@ function createTapedFins(): Object3D {
     [...createRingPoints([1.1, 0, 0], 'x', BODY_RADIUS + 0.06, 30, 82), [1.1, 0.08, 1.4]],
     [1.3, 0, 0],
   );
-  return mirrorObject(createGroup(createFin(), tape), 'z');
+  const tapedFin = createGroup(createFin(), tape);
+  return createGroup(
+    ...FIN_ANGLES.map((angle) => placeObject(tapedFin.clone(), { rotation: [angle, 0, 0] })),
+  );
 }
 
 function createRocket(): Object3D {
@@ -130,23 +146,20 @@ export const steps: Illustration[] = [
       markNew(createNose()),
       makeTranslucent(createSheet(createRectanglePoints(1.5, 1.6, [NOSE_X + 0.75, 0]), PAPER)),
       createCurvedArrow([11.8, 0.5, 0], [9.3, 0.7, 0], [0, 1.3, 0]),
+      createDimension([NOSE_X, 0, 1.15], [TUBE_LENGTH, 0, 1.15], '1.5 cm', {
+        labelOffsetPx: [-40, 90],
+      }),
     ],
   }),
   () => ({
     objects: [
-      createRectangularSheet(FIN_SIZE, FIN_SIZE, FIN_PAPER),
-      createCutLine([
-        [-1.5, 0.06, 1.5],
-        [1.5, 0.06, -1.5],
-      ]),
-      createBadge([1.8, 0, -1.8], 'scissors'),
+      ...[0, 4].map((x) => translateObject(createFinSquare(), [x, 0, 0])),
       createDimension([-1.5, 0, 2.2], [1.5, 0, 2.2], '3 cm'),
       createDimension([-2.4, 0, -1.5], [-2.4, 0, 1.5], '3 cm'),
     ],
     viewpoint: viewpoints.high,
-    closeUp: { center: [0, 0, 0], radius: 2.8 },
   }),
-  () => ({ objects: [createSealedBody(), markNew(createTapedFins())], viewpoint: viewpoints.high }),
+  () => ({ objects: [createSealedBody(), markNew(createTapedFins())], viewpoint: [-1.5, 0.8, 1] }),
   () => ({
     objects: [
       createRocket(),
