@@ -117,7 +117,7 @@ export function createBottle({
   if (hasLabel)
     bottle.add(
       createSleeve(3.2, 3.25, [7.5, 12.5], palette.teal),
-      createSleeve(3.2, 3.27, [9.5, 10.5], palette.white),
+      createSleeve(3.24, 3.27, [9.5, 10.5], palette.white),
     );
   if (waterLevel > 0)
     bottle.add(
