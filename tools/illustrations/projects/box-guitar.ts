@@ -21,9 +21,11 @@ import {
 import type { Illustration, Point, Point2 } from '../kit';
 import {
   createBlock,
+  createPen,
   createPencil,
   createStretchedBand,
   darkenColor,
+  PEN,
   PENCIL,
   RUBBER_BAND,
   translateObject,
@@ -34,6 +36,7 @@ const LID_THICKNESS = 0.15;
 const HOLE_RADIUS = 2.5;
 const BAND_RADIUS = RUBBER_BAND.thickness / 2;
 const BRIDGE_X = -6.5;
+const PEN_X = 6.5;
 const VIEWPOINT: Point = [0.45, 0.8, 1];
 
 function createBox(hasHole: boolean): Object3D {
@@ -75,7 +78,7 @@ function createBody(): Object3D {
   return createGroup(createBox(true), ...createSeals());
 }
 
-/** Creates both bands. They pass over the pencil when `bridgeX` is given. */
+/** Creates both bands. They pass over the pencil and the pen when `bridgeX` is given. */
 function createBands(bridgeX?: number): Object3D[] {
   const endX = BOX.length / 2 + BAND_RADIUS;
   const top = BOX.height + BAND_RADIUS;
@@ -85,6 +88,8 @@ function createBands(bridgeX?: number): Object3D[] {
       : [
           [bridgeX - 0.25, top + 2 * PENCIL.radius],
           [bridgeX + 0.25, top + 2 * PENCIL.radius],
+          [PEN_X - 0.25, top + 2 * PEN.radius],
+          [PEN_X + 0.25, top + 2 * PEN.radius],
         ];
   const path: Point2[] = [[-endX, top], ...bridge, [endX, top], [endX, 0], [-endX, 0]];
   return [
@@ -105,8 +110,20 @@ function createBridge(x: number): Object3D {
   });
 }
 
+function createPenBridge(): Object3D {
+  return placeObject(createPen({ color: palette.purple }), {
+    position: [PEN_X, BOX.height + 0.03, 0],
+    rotation: [0, -90, 0],
+  });
+}
+
 function createGuitar(): Object3D {
-  return createGroup(createBody(), ...createBands(BRIDGE_X), createBridge(BRIDGE_X));
+  return createGroup(
+    createBody(),
+    ...createBands(BRIDGE_X),
+    createBridge(BRIDGE_X),
+    createPenBridge(),
+  );
 }
 
 export const cover: Illustration = () => ({
@@ -140,7 +157,7 @@ export const steps: Illustration[] = [
     objects: [
       createBody(),
       ...createBands(BRIDGE_X),
-      markNew(createBridge(BRIDGE_X)),
+      markNew(createBridge(BRIDGE_X), createPenBridge()),
       createArrow([
         [-10, 5.5, 7],
         [-10, 5.5, 0],
@@ -153,10 +170,10 @@ export const steps: Illustration[] = [
       createGuitar(),
       createHand([0.5, BOX.height + 0.6, 1.3], {
         pose: 'point',
-        wristDirection: [1, 0.9, 0.2],
+        wristDirection: [0.35, 1, -0.5],
         color: skinTones.light,
       }),
-      createSoundWaves([-1, 7.5, -5], [-1, 12, -6]),
+      createSoundWaves([-3, 7.5, -5], [-4.5, 12, -6]),
     ],
     viewpoint: VIEWPOINT,
   }),
@@ -165,6 +182,7 @@ export const steps: Illustration[] = [
       createBody(),
       ...createBands(-3.2),
       markNew(createBridge(-3.2)),
+      createPenBridge(),
       createArrow([
         [-8, 5.5, -6.4],
         [-4, 5.5, -6.4],

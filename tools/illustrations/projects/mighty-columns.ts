@@ -81,6 +81,7 @@ export const steps: Illustration[] = [
       ]),
       markNew(createColumn([6.5, 0, 0])),
       createLabel([6.5, 14, 0], 'make 4'),
+      createDimension([5.5, 0, 4], [7.5, 0, 4], '2 cm', { labelOffsetPx: [0, 80] }),
     ],
     viewpoint: [0.15, 0.6, 1],
   }),

@@ -92,7 +92,6 @@ export const steps: Illustration[] = [
       createLabel([0, 1.7, 0], '2 coins'),
       createLabel([4, 1.7, 0], '1 coin'),
     ],
-    viewpoint: VIEWPOINT,
   }),
   () => ({
     objects: [

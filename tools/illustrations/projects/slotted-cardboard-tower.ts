@@ -5,17 +5,18 @@ import {
   createBadge,
   createCutLine,
   createDimension,
-  createLabel,
+  createGroup,
   createRange,
   createRectanglePoints,
   createSheet,
   markNew,
+  palette,
   placeObject,
   sheetStocks,
   viewpoints,
 } from '../kit';
 import type { Illustration, Point, Point2 } from '../kit';
-import { translateObject } from '../parts';
+import { createBlock, translateObject } from '../parts';
 
 const THICKNESS = sheetStocks.cardboard.thickness;
 const SLOT_DEPTH = 2;
@@ -54,8 +55,18 @@ function createPanel({ width, height, hasBottomSlot }: PanelSize): Object3D {
   );
 }
 
+/** Fills each slot with a dark block, since the gap is not visible from an oblique viewpoint. */
+function createSlotFills({ height, hasBottomSlot }: PanelSize): Object3D[] {
+  const topSlotZ = SLOT_DEPTH / 2 - height;
+  const size: Point = [THICKNESS - 0.04, THICKNESS, SLOT_DEPTH - 0.04];
+  return (hasBottomSlot ? [topSlotZ, -SLOT_DEPTH / 2] : [topSlotZ]).map((z) =>
+    createBlock(size, [0, 0, z], palette.ink, 0.01),
+  );
+}
+
 function createUprightPanel(size: PanelSize, bottomHeight: number, heading: number): Object3D {
-  return placeObject(translateObject(createPanel(size), [0, -THICKNESS / 2, 0]), {
+  const panel = createGroup(createPanel(size), ...createSlotFills(size));
+  return placeObject(translateObject(panel, [0, -THICKNESS / 2, 0]), {
     position: [0, bottomHeight, 0],
     rotation: [90, heading, 0],
   });
@@ -129,7 +140,9 @@ export const steps: Illustration[] = [
         translateObject(createPanel(LARGE_FOOT), [0, 0, 9.5]),
         translateObject(createPanel(SMALL_FOOT), [0, 0, 15]),
       ),
-      createLabel([12.75, THICKNESS, -0.2], '2 cm', [30, 120]),
+      createDimension([14.2, THICKNESS, 0], [14.2, THICKNESS, -SLOT_DEPTH], '2 cm', {
+        labelOffsetPx: [170, 0],
+      }),
       createBadge([-13, 0, 7], 'scissors'),
     ],
     viewpoint: viewpoints.top,
@@ -141,6 +154,7 @@ export const steps: Illustration[] = [
         [0, 8.6, 0],
         [0, 4.8, 0],
       ]),
+      translateObject(createGroup(...createFeet(), createBadge([0, 13, 0], 'check')), [15, 0, -12]),
     ],
     viewpoint: VIEWPOINT,
   }),

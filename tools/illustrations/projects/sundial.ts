@@ -4,6 +4,7 @@ import {
   addPoints,
   alignObject,
   createArrow,
+  createBadge,
   createDot,
   createGroup,
   createPenLine,
@@ -166,6 +167,7 @@ export const steps: Illustration[] = [
     objects: [
       createDial(),
       markNew(createGnomon()),
+      createBadge([-0.6, DIAL_HEIGHT, 0.3], 'scissors', [-170, 70]),
       createArrow([
         [2.5, 11, 0],
         [2.5, 4, 0],

@@ -3,27 +3,25 @@ import type { Object3D } from 'three';
 import {
   createArcPoints,
   createArrow,
+  createChildHead,
   createCurvedArrow,
   createDimension,
   createGroup,
+  createHand,
   createLabel,
-  createLathe,
   createRange,
   createRingPoints,
   createRod,
-  createSphere,
   createTube,
   interpolatePoints,
   markNew,
   palette,
   placeObject,
-  skinTones,
   viewpoints,
 } from '../kit';
 import type { Illustration, Point } from '../kit';
 import {
   BALLOON,
-  createBalloon,
   createBasin,
   createCylinder,
   createEllipsoid,
@@ -33,11 +31,14 @@ import {
   darkenColor,
   translateObject,
 } from '../parts';
+import { createTiedBalloon } from './shared/tied-balloon';
 
 const VIEWPOINT: Point = [0.15, 0.5, 1];
 const BALLOON_RADIUS = 7.5;
+const BALLOON_STYLE = { radius: BALLOON_RADIUS, color: palette.red };
 const SPOUT_HEIGHT = 27;
 const SINK_FLOOR_HEIGHT = 0.3;
+const DRAIN_CENTER: Point = [12, SINK_FLOOR_HEIGHT, -5.5];
 const DEFLECTION = 5;
 
 function createSink(): Object3D {
@@ -45,6 +46,8 @@ function createSink(): Object3D {
   const bend = createArcPoints(5, 180, 0, [-5, SPOUT_HEIGHT + 1]).map(([x, y]): Point => [x, y, 0]);
   return createGroup(
     translateObject(createBasin({ length: 32, width: 20, height: 3, waterLevel: 0 }), [10, 0, 0]),
+    createCylinder(2.2, 0.1, DRAIN_CENTER, metal),
+    createCylinder(1.4, 0.15, DRAIN_CENTER, palette.charcoal),
     createTube([[-10, 1, 0], [-10, 14, 0], ...bend], 0.9, metal),
     createCylinder(1.15, 1.6, [0, SPOUT_HEIGHT - 0.2, 0], metal),
     createCylinder(1.7, 6, [-10, 0, 0], metal),
@@ -69,39 +72,34 @@ function createSinkRuler(): Object3D {
   return translateObject(createRuler({ length: 20 }), [10, SINK_FLOOR_HEIGHT, 0]);
 }
 
-/** Creates a tied balloon whose round end is centered on `center`, turned by `angle` about Z. */
-function createTiedBalloon(center: Point, angle: number): Object3D {
-  const balloon = createGroup(
-    createBalloon({ radius: BALLOON_RADIUS }),
-    createEllipsoid([0.95, 0.6, 0.95], [0, 1.1, 0], palette.red),
+/** Creates the balloon with a hand on its knot, turned by `angle` about Z around `center`. */
+function createHeldBalloon(center: Point, angle: number): Object3D {
+  const knotY = 1.1 - BALLOON_RADIUS * (BALLOON.lengthPerRadius - 1);
+  return placeObject(
+    createGroup(
+      createTiedBalloon([0, 0, 0], 0, BALLOON_STYLE),
+      createHand([0, knotY, 0], { wristDirection: [0.1, -1, 0] }),
+    ),
+    { position: center, rotation: [0, 0, angle] },
   );
-  const centerHeight = BALLOON_RADIUS * (BALLOON.lengthPerRadius - 1);
-  return placeObject(translateObject(balloon, [0, -centerHeight, 0]), {
-    position: center,
-    rotation: [0, 0, angle],
-  });
 }
 
 /** Creates a head, centered on the origin, whose hair rises toward the upper right. */
-function createHead(): Object3D {
-  const radius = 7;
-  const hairColor = darkenColor(palette.brown, 0.4);
-  const hair = placeObject(createLathe(createArcPoints(radius + 0.35, 0, 90), hairColor), {
-    rotation: [-28, 0, 0],
+function createChargedHead(): Object3D {
+  const head = placeObject(translateObject(createChildHead({ mouth: 'smile' }), [4.7, -2, 0]), {
+    rotation: [0, -75, 0],
+    scale: 1.4,
   });
-  const strands = createRingPoints([0, 0, 0.8], 'z', radius, 25, 85).map((root) =>
-    createRod(root, interpolatePoints(root, [12, 17, 2], 0.3), 0.2, hairColor, 0.06),
+  const strands = createRingPoints([0, 0, 0.8], 'z', 7, 20, 90).map((root) =>
+    createRod(
+      root,
+      interpolatePoints(root, [12, 17, 2], 0.25),
+      0.2,
+      darkenColor(palette.brown, 0.6),
+      0.06,
+    ),
   );
-  return createGroup(
-    createSphere(radius, skinTones.medium),
-    hair,
-    ...strands,
-    ...[-1, 1].flatMap((side) => [
-      createEllipsoid([0.55, 0.75, 0.4], [side * 2.4, 0.4, 6.45], palette.ink),
-      createEllipsoid([0.9, 1.4, 0.8], [side * radius, -0.8, 0.6], skinTones.medium),
-    ]),
-    createTube(createRingPoints([0, -0.4, 6.4], 'z', 2.6, 220, 320), 0.2, palette.ink),
-  );
+  return createGroup(head, ...strands);
 }
 
 function createBentStream(): Object3D[] {
@@ -109,7 +107,7 @@ function createBentStream(): Object3D[] {
     createSink(),
     createSinkRuler(),
     createStream(DEFLECTION),
-    createTiedBalloon([10.4, 19, 0], 110),
+    createHeldBalloon([10.4, 19, 0], 100),
   ];
 }
 
@@ -118,10 +116,11 @@ export const cover: Illustration = () => ({ objects: createBentStream(), viewpoi
 export const steps: Illustration[] = [
   () => ({
     objects: [
-      markNew(createTiedBalloon([0, 13, 0], 0)),
+      markNew(createTiedBalloon([0, 13, 0], 0, BALLOON_STYLE)),
       createDimension([-BALLOON_RADIUS, 23, 0], [BALLOON_RADIUS, 23, 0], '15 cm'),
     ],
     viewpoint: viewpoints.front,
+    hasGroundShadow: false,
   }),
   () => ({
     objects: [createSink(), createStream(0), createLabel([0.5, 16, 0], 'thin', [170, 0])],
@@ -138,8 +137,8 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      createHead(),
-      createTiedBalloon([9.2, 13.2, -1], 105),
+      createChargedHead(),
+      createHeldBalloon([8.4, 12.2, -1], 80),
       createCurvedArrow([-7, 10, 0], [0, 19, 0], [-1.5, 1, 0], { isDoubleEnded: true }),
       createLabel([17, 0, 0], '10 times'),
     ],
