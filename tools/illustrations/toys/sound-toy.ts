@@ -108,16 +108,18 @@ function createBoards(): Object3D {
       createDot([getKeyX(index), 1.2, 2], { radius: 0.55, color: palette.brass }),
     ),
     createCircuitBoard([3.5, SHELL_FLOOR_HEIGHT, -2.2]),
+  );
+}
+
+function createFittedSpeaker(): Object3D {
+  return createGroup(
+    translateObject(createSpeaker(), [-5.4, SHELL_FLOOR_HEIGHT, -2.2]),
     createWirePair([
       [-3.6, 1.6, -1.8],
       [-1, 1.5, -2.6],
       [2.1, 1.35, -1.8],
     ]),
   );
-}
-
-function createFittedSpeaker(): Object3D {
-  return translateObject(createSpeaker(), [-5.4, SHELL_FLOOR_HEIGHT, -2.2]);
 }
 
 function createOpenKeyboard(): Object3D {
@@ -156,6 +158,6 @@ export const steps: Illustration[] = [
       createOpenKeyboard(),
       createKeyPad(),
       detachPart(createFittedSpeaker(), [0, 9, 0], [-5.4, 1.4, -2.2]),
-      createBadge([1.2, 1.4, -2.3], 'scissors', [170, -200]),
+      createBadge([2.1, 1.35, -2.2], 'scissors', [220, -200]),
     ),
 ];

@@ -142,7 +142,7 @@ export const steps: Illustration[] = [
         }),
       ),
       createBadge(SCREW_POSITION, 'cross', [-170, -130]),
-      createLabel([1, TOP_HEIGHT, 0], 'Keep closed', [60, -130]),
+      createLabel([-4, TOP_HEIGHT, 1], 'Keep closed', [120, -130]),
     ],
     viewpoint: viewpoints.low,
   }),

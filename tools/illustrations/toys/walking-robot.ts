@@ -1,5 +1,7 @@
 import type { Object3D } from 'three';
 import {
+  addPoints,
+  createBadge,
   createGroup,
   createRectanglePoints,
   createRingPoints,
@@ -10,7 +12,7 @@ import {
   placeOnGround,
   viewpoints,
 } from '../kit';
-import type { Illustration, IllustrationScene } from '../kit';
+import type { Illustration, IllustrationScene, Point } from '../kit';
 import {
   createBlock,
   createCylinder,
@@ -34,6 +36,10 @@ import {
   SHELL_FLOOR_HEIGHT,
 } from './shared/shell';
 import type { Shell } from './shared/shell';
+
+const WIRE_JUNCTION: Point = [0, 3.6, -3.8];
+const SPEAKER_REMOVAL_OFFSET: Point = [-6, 8, 0];
+const WIRE_OFFSET: Point = [0.2, 0, -0.45];
 
 const torso: Shell = {
   createOutline: (inset) => createRoundedOutline(12 - 2 * inset, 10 - 2 * inset, 1.6 - inset),
@@ -96,30 +102,24 @@ function createGearPair(): Object3D {
 }
 
 function createFittedMotor(): Object3D {
-  return placeObject(createMotor(), {
-    position: [2.6, SHELL_FLOOR_HEIGHT, -2.2],
-    rotation: [0, -90, 0],
-  });
+  return createGroup(
+    placeObject(createMotor(), {
+      position: [2.6, SHELL_FLOOR_HEIGHT, -2.2],
+      rotation: [0, -90, 0],
+    }),
+    createWirePair([[2.4, 2.6, -3.6], [1.6, 3.8, -3.6], WIRE_JUNCTION], WIRE_OFFSET),
+  );
 }
 
 function createFittedSpeaker(): Object3D {
-  return placeObject(createSpeaker(), { position: [-2.4, SHELL_FLOOR_HEIGHT, -2.7], scale: 0.85 });
+  return createGroup(
+    placeObject(createSpeaker(), { position: [-2.4, SHELL_FLOOR_HEIGHT, -2.7], scale: 0.85 }),
+    createWirePair([[-1.2, 1.6, -2.6], [0, 2, -2.8], WIRE_JUNCTION], WIRE_OFFSET),
+  );
 }
 
 function createInterior(): Object3D {
-  return createGroup(
-    createGearPair(),
-    createFittedMotor(),
-    createFittedSpeaker(),
-    createWirePair(
-      [
-        [-0.9, 1.6, -2.6],
-        [0.6, 1.8, -3],
-        [2.1, 2.4, -3.8],
-      ],
-      [0.2, 0, -0.45],
-    ),
-  );
+  return createGroup(createGearPair(), createFittedMotor(), createFittedSpeaker());
 }
 
 export const cover: Illustration = () => ({
@@ -152,6 +152,7 @@ export const steps: Illustration[] = [
       createFrontHalf(torso),
       detachPart(createGearPair(), [15, 9, 0], [0, 2, 1.4]),
       detachPart(createFittedMotor(), [7, 11, 0], [2.6, 2, -2.2]),
-      detachPart(createFittedSpeaker(), [-6, 8, 0], [-2.4, 2, -2.7]),
+      detachPart(createFittedSpeaker(), SPEAKER_REMOVAL_OFFSET, [-2.4, 2, -2.7]),
+      createBadge(addPoints(WIRE_JUNCTION, SPEAKER_REMOVAL_OFFSET), 'scissors', [130, 0]),
     ),
 ];

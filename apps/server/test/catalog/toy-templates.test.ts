@@ -11,6 +11,7 @@ import { BUNDLED_CATALOG_DIRECTORY } from '../../src/catalog/load-catalog';
 
 const TEMPLATE_DIRECTORY = path.join(BUNDLED_CATALOG_DIRECTORY, 'toys');
 const IMAGE_DIRECTORY = path.join(BUNDLED_CATALOG_DIRECTORY, 'images', 'toys');
+const DISASSEMBLY_PATTERN = /\b(open|unscrew|undo|batteries|body off|sound box|gears)\b/i;
 
 const toyTypes = toyTypeSchema.options;
 const batteryToyTypes = toyTypeSchema.exclude([
@@ -86,6 +87,12 @@ describe.each(toyTypes)('%s template', (toyType) => {
     const symptomIds = readTemplate(toyType).symptoms.map(({ id }) => id);
 
     expect(symptomIds).toEqual([...new Set(symptomIds)]);
+  });
+
+  it('has no first fix that opens the toy or its battery door', () => {
+    const firstFixes = readTemplate(toyType).symptoms.map(({ fixes }) => fixes[0]);
+
+    expect(firstFixes.join(' ')).not.toMatch(DISASSEMBLY_PATTERN);
   });
 
   it('has a caution on every step', () => {

@@ -34,6 +34,7 @@ const AXLE_X = 5.4;
 const WHEEL_RADIUS = 2.2;
 const CHASSIS_BOTTOM = 1.4;
 const CHASSIS_TOP = 2;
+const BOARD_TERMINAL: Point = [1, 2.35, 0.4];
 const SCREW_POSITIONS = createRectanglePoints(15, 4.4);
 
 function createChassis({ chassisColor }: MotorVehicle): Object3D {
@@ -75,6 +76,10 @@ function createDriveMotor(): Object3D {
   return createGroup(
     placeObject(createMotor(), { position: [-3.9, CHASSIS_TOP, -1.3], rotation: [0, -90, 0] }),
     createUprightGear([-3.9, 3, 0.4], 12),
+    createWirePair(
+      [[-3.4, 3.4, -2.7], [-2, 2.9, -2.2], [-0.8, 2.4, 0], BOARD_TERMINAL],
+      [0, 0, -0.5],
+    ),
   );
 }
 
@@ -84,15 +89,6 @@ function createRollingChassis(vehicle: MotorVehicle): Object3D {
     createVehicleAxle(vehicle, AXLE_X),
     createDrivenAxle(vehicle),
     createDriveMotor(),
-    createWirePair(
-      [
-        [-3.4, 3.4, -2.7],
-        [-2, 2.9, -2.2],
-        [-0.8, 2.4, 0],
-        [1, 2.35, 0.4],
-      ],
-      [0, 0, -0.5],
-    ),
   );
 }
 
@@ -143,11 +139,7 @@ export function createMotorVehicleSteps(vehicle: MotorVehicle): Illustration[] {
         detachPart(createDrivenAxle(vehicle), [-6, 6, 0], [-6.5, 2.4, 1]),
         detachPart(createVehicleAxle(vehicle, AXLE_X), [6, 7, 0], [AXLE_X, 2.4, 0]),
         detachPart(createDriveMotor(), [2, 8, 0], [-3.6, 1.8, -0.6]),
-        createWirePair([
-          [-0.6, 2.5, 0.2],
-          [1, 2.35, 0.4],
-        ]),
-        createBadge([-0.6, 2.5, 0.2], 'scissors', [-40, 170]),
+        createBadge(BOARD_TERMINAL, 'scissors', [-60, 170]),
       ),
   ];
 }
