@@ -3,6 +3,7 @@ import {
   createArrow,
   createBadge,
   createCutLine,
+  createDimension,
   createGroup,
   createLabel,
   createLathe,
@@ -20,61 +21,44 @@ import type { Illustration, Point } from '../kit';
 import {
   createBalloonSkin,
   createDeflatedBalloon,
-  createMetal,
+  createGloss,
+  createJar,
   createPencil,
   createSleeve,
-  createTorus,
+  JAR,
   PENCIL,
   translateObject,
 } from '../parts';
 
-const FOOD_CAN = { radius: 3.8, height: 10 };
 const SKIN_COLOR = palette.purple;
-const SKIN_HEIGHT = FOOD_CAN.height + 0.25;
+const SKIN_HEIGHT = JAR.height + 0.25;
 const BEATER_RADIUS = 1;
 const TAPE_BIT_POSITIONS: Point[] = [
-  [-2.6, 12.6, 1],
-  [-1.6, 14.6, -0.6],
-  [-0.6, 12.2, 1.6],
+  [-2.2, 13.6, 1],
+  [-1.6, 15.2, -0.6],
+  [-0.8, 12.6, 1.6],
 ];
 
-function createFoodCan(): Object3D {
-  const { radius, height } = FOOD_CAN;
-  const metal = createMetal(palette.foil);
-  return createGroup(
-    createLathe(
-      [
-        [0, 0.1],
-        [radius, 0.1],
-        [radius, height],
-      ],
-      metal,
-    ),
-    ...[0.12, 0.8, 6.6, 7.3].map((ribHeight) => createTorus(radius, 0.09, ribHeight, metal)),
-    createSleeve(radius, radius + 0.04, [1.4, 6], palette.teal),
-    createSleeve(radius, radius + 0.06, [3.2, 4.2], palette.white),
-  );
-}
-
-function createRimTape(): Object3D {
-  const { radius, height } = FOOD_CAN;
-  return createSleeve(radius - 0.1, radius + 0.08, [height - 0.9, height + 0.05], palette.tape);
-}
-
 function createSkin(): Object3D {
-  return translateObject(createBalloonSkin({ radius: FOOD_CAN.radius + 0.14, color: SKIN_COLOR }), [
-    0,
-    FOOD_CAN.height + 0.1,
-    0,
-  ]);
+  const membrane = createBalloonSkin({ radius: JAR.mouthRadius + 0.18, color: SKIN_COLOR });
+  const shoulderCover = createLathe(
+    [
+      [JAR.radius + 0.08, 7.6],
+      [JAR.radius + 0.08, 8.7],
+      [JAR.radius - 0.05, 9.2],
+      [JAR.mouthRadius + 0.18, 9.9],
+    ],
+    createGloss(SKIN_COLOR),
+  );
+  return createGroup(translateObject(membrane, [0, JAR.height + 0.1, 0]), shoulderCover);
 }
 
 function createSkinTape(): Object3D {
-  return createSleeve(FOOD_CAN.radius, FOOD_CAN.radius + 0.27, [7.2, 8.9], palette.tape);
+  return createSleeve(JAR.radius + 0.02, JAR.radius + 0.16, [6.8, 8.3], palette.tape);
 }
 
 function createDrum(): Object3D {
-  return createGroup(createFoodCan(), createSkin(), createSkinTape());
+  return createGroup(createJar(), createSkin(), createSkinTape());
 }
 
 /** Creates the pencil along +X, with its point at the origin. */
@@ -119,7 +103,18 @@ export const cover: Illustration = () => ({
 });
 
 export const steps: Illustration[] = [
-  () => ({ objects: [createFoodCan(), markNew(createRimTape())] }),
+  () => ({
+    objects: [
+      createJar(),
+      createDimension(
+        [-JAR.mouthRadius, JAR.height, 0],
+        [JAR.mouthRadius, JAR.height, 0],
+        'Under 9 cm',
+        { labelOffsetPx: [0, -140] },
+      ),
+    ],
+    viewpoint: [0, 0.5, 1],
+  }),
   () => ({
     objects: [
       createDeflatedBalloon({ color: SKIN_COLOR }),
@@ -134,7 +129,7 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      createFoodCan(),
+      createJar(),
       markNew(createSkin()),
       ...[-5.4, 5.4].map((x) =>
         createArrow([
@@ -147,10 +142,10 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      createFoodCan(),
+      createJar(),
       createSkin(),
       markNew(createSkinTape()),
-      createRotationArrow([0, 6.6, 0], 'y', 5.4, { startAngle: -60, endAngle: 130 }),
+      createRotationArrow([0, 6, 0], 'y', 5.4, { startAngle: -60, endAngle: 130 }),
     ],
   }),
   () => ({
@@ -167,8 +162,8 @@ export const steps: Illustration[] = [
       markNew(createStrikingDrumstick()),
       createArrow(
         [
-          [0.8, 13, -0.4],
-          [0.8, 18, -0.4],
+          [0.8, 14.2, -0.4],
+          [0.8, 19, -0.4],
         ],
         { isDoubleEnded: true },
       ),
@@ -181,8 +176,8 @@ export const steps: Illustration[] = [
       createStrikingDrumstick(),
       markNew(...createTapeBits()),
       createArrow([
-        [-4.4, 11.5, 2],
-        [-4.4, 16, 2],
+        [-4.4, 12.5, 2],
+        [-4.4, 17, 2],
       ]),
     ],
   }),

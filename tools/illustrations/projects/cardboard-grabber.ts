@@ -23,7 +23,6 @@ import {
 import type { Illustration, Point, Point2, SheetStyle } from '../kit';
 import {
   createBlock,
-  createCrumpledBall,
   createEllipsoid,
   createMetal,
   createPaperFastener,
@@ -31,13 +30,14 @@ import {
   repeatAroundY,
   translateObject,
 } from '../parts';
+import { createFoldedSquare, createQuarteredStrip } from './shared/folded-square';
 
 const STRIP = { length: 20, width: 3, thickness: sheetStocks.cardboard.thickness };
 /** Distance between the two holes of a strip. */
 const HOLE_SPACING = 8.5;
 const JAW = { length: 6, width: 4 };
 /** Degrees between a strip and the long axis of the grabber. */
-const STRIP_ANGLES = { parallelJaws: 23, gripping: 26, relaxed: 36, open: 52 };
+const STRIP_ANGLES = { gripping: 31, relaxed: 38, open: 54 };
 const LOWER_STYLE: SheetStyle = { stock: 'cardboard' };
 // The lighter tone separates the two layers where they cross.
 const UPPER_STYLE: SheetStyle = {
@@ -119,7 +119,7 @@ function createMountedJaws(angle: number): Object3D[] {
     const tape = createBlock([1.8, 0.92, 3.1], [-0.6, -0.44, 0.15], palette.tape);
     return placeObject(createGroup(createJaw(), tape), {
       position: [2 * offsetX, layerCount * STRIP.thickness, side * offsetZ],
-      rotation: [0, side * (STRIP_ANGLES.parallelJaws - angle), 0],
+      rotation: [0, side * (STRIP_ANGLES.gripping - angle), 0],
       scale: [1, 1, side],
     });
   });
@@ -131,11 +131,10 @@ function createLinkage(angle: number): Object3D {
 
 function createGrippingGrabber(): Object3D {
   const angle = STRIP_ANGLES.gripping;
-  const ball = createCrumpledBall({ radius: 2, color: palette.tape });
   return createGroup(
     createLinkage(angle),
     ...createMountedJaws(angle),
-    translateObject(ball, [2 * getHoleOffset(angle)[0] + 0.8, 0.8, 0]),
+    translateObject(createFoldedSquare(STRIP), [2 * getHoleOffset(angle)[0] + 2.2, 0, 0]),
   );
 }
 
@@ -159,19 +158,21 @@ function createFastenerHint(x: number): Object3D {
 function createCuttingLayout(): Object3D[] {
   const height = STRIP.thickness;
   return [
-    createSheet(createRectanglePoints(28, 14, [14, 7]), LOWER_STYLE),
-    ...[3, 6, 9, 12].map((z) =>
+    createSheet(createRectanglePoints(28, 17, [14, 8.5]), LOWER_STYLE),
+    ...[3, 6, 9, 12, 15].map((z) =>
       createCutLine([
         [0, height, z],
         [z % JAW.length === 0 ? 24 : 20, height, z],
       ]),
     ),
-    ...[20, 24].map((x) =>
-      createCutLine([
-        [x, height, 0],
-        [x, height, 12],
-      ]),
-    ),
+    createCutLine([
+      [20, height, 0],
+      [20, height, 15],
+    ]),
+    createCutLine([
+      [24, height, 0],
+      [24, height, 12],
+    ]),
     createBadge([24, height, 12], 'scissors'),
     createDimension([0, 0, -2], [20, 0, -2], '20 cm'),
     createDimension([20, 0, -2], [24, 0, -2], '4 cm', { labelOffsetPx: [0, -70] }),
@@ -203,7 +204,7 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      repeatAroundY(translateObject(createCross(STRIP_ANGLES.relaxed), [-10.5, 0, 0]), 2),
+      ...[-10.5, 10.5].map((x) => translateObject(createCross(STRIP_ANGLES.relaxed), [x, 0, 0])),
       ...[-10.5, 10.5].map(createFastenerHint),
     ],
     viewpoint: [0.2, 1, 1],
@@ -212,12 +213,7 @@ export const steps: Illustration[] = [
     objects: [
       createCrosses(STRIP_ANGLES.relaxed),
       markNew(...createLinkPivots(STRIP_ANGLES.relaxed)),
-      ...[-1, 1].map((side) =>
-        createArrow([
-          [side * 9, 0, 10],
-          [side * 2, 0, 10],
-        ]),
-      ),
+      createRotationArrow([6.7, 0, 0], 'y', 12, { startAngle: 125, endAngle: -15 }),
     ],
     viewpoint: viewpoints.high,
   }),
@@ -238,11 +234,22 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      createLinkage(STRIP_ANGLES.parallelJaws),
-      markNew(...createMountedJaws(STRIP_ANGLES.parallelJaws)),
-      createDimension([19.5, 0, -2.5], [19.5, 0, 2.5], '5 cm', { labelOffsetPx: [80, 70] }),
+      createLinkage(STRIP_ANGLES.gripping),
+      markNew(...createMountedJaws(STRIP_ANGLES.gripping)),
+      createDimension([17.6, 0.8, -2.5], [17.6, 0.8, 2.5], '5 cm', { labelOffsetPx: [80, 70] }),
     ],
     viewpoint: JAW_VIEWPOINT,
+  }),
+  () => ({
+    objects: [
+      createQuarteredStrip(STRIP),
+      createArrow([
+        [0, 0, 2.4],
+        [0, 0, 6],
+      ]),
+      markNew(translateObject(createFoldedSquare(STRIP), [0.5, 0, 11.5])),
+    ],
+    viewpoint: viewpoints.high,
   }),
   () => ({
     objects: [
@@ -262,8 +269,8 @@ export const steps: Illustration[] = [
       createGrippingGrabber(),
       ...[-1, 1].map((side) =>
         createArrow([
-          [-15.5, 0, side * 12.5],
-          [-15.5, 0, side * 6.6],
+          [-15.5, 0, side * 13.5],
+          [-15.5, 0, side * 7.4],
         ]),
       ),
     ],

@@ -50,6 +50,8 @@ const DROP_POSITIONS: Point[] = [
   [6.6, 15.6, 0],
 ];
 const GAUGE_VIEWPOINT: Point = [0.15, 0.32, 1];
+// A nearly level camera avoids parallax between the water surface and the scale.
+const SCALE_VIEWPOINT: Point = [0.1, 0.07, 1];
 
 function createEdgeTape(height: number): Object3D {
   return createSleeve(
@@ -163,7 +165,7 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [createBase(), ...createPebbles(), markNew(createScaleStrip())],
-    viewpoint: GAUGE_VIEWPOINT,
+    viewpoint: SCALE_VIEWPOINT,
   }),
   () => ({
     objects: [
@@ -174,7 +176,7 @@ export const steps: Illustration[] = [
       }),
       createDimension([1.6, 7, SCALE_Z], [1.6, 8, SCALE_Z], '1 cm', { labelOffsetPx: [220, 0] }),
     ],
-    viewpoint: GAUGE_VIEWPOINT,
+    viewpoint: SCALE_VIEWPOINT,
   }),
   () => ({
     objects: [
@@ -186,7 +188,7 @@ export const steps: Illustration[] = [
       ]),
       createLabel([9.4, ZERO_HEIGHT, 0], '0'),
     ],
-    viewpoint: GAUGE_VIEWPOINT,
+    viewpoint: SCALE_VIEWPOINT,
   }),
   () => ({
     objects: [

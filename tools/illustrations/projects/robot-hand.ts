@@ -241,7 +241,8 @@ export const steps: Illustration[] = [
   () =>
     createFlatScene(
       createTracedCard(createPenLine),
-      placeObject(createPen(), { position: [11, 0, 2], rotation: [0, 95, 0] }),
+      placeObject(createPen(), { position: [11, 0, 6], rotation: [0, 95, 0] }),
+      createDimension([6, 0, -1.1], [8.6, 0, -8.2], '7.5 cm', { labelOffsetPx: [70, 90] }),
     ),
   () => createFlatScene(createTracedCard(createCutLine), createBadge([5, 0, 9.5], 'scissors')),
   () =>
@@ -269,13 +270,13 @@ export const steps: Illustration[] = [
       markNew(...FINGERS.map(createPalmGuide)),
     ),
   () => ({
-    objects: [createCutStrings(FINGERS.length, 35, TENDON_STYLE)],
+    objects: [createCutStrings(FINGERS.length, 40, TENDON_STYLE)],
     viewpoint: viewpoints.high,
   }),
   () =>
     createFlatScene(
       createGuidedHand(FINGERS),
-      markNew(...FINGERS.map((finger) => createTendon(finger, 3))),
+      markNew(...FINGERS.map((finger) => createTendon(finger, 7))),
       createArrow([
         [6.6, 0, 12],
         [6.8, 0, 3],

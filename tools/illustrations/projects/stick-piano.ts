@@ -99,7 +99,7 @@ function createClampBook(): Object3D {
 }
 
 function createPressingHand(): Object3D {
-  return createHand([0, BOOK.thickness * BOOK_SCALE + 0.3, -3.2], {
+  return createHand([0, BOOK.thickness * BOOK_SCALE + 0.3, -1.8], {
     pose: 'flat',
     wristDirection: [-1, 0, -0.1],
     facing: [0, -1, 0],
@@ -153,8 +153,8 @@ export const steps: Illustration[] = [
       markNew(createClampBook()),
       createPressingHand(),
       createArrow([
-        [0, 11, -3.2],
-        [0, 5.5, -3.2],
+        [0, 11, -1.8],
+        [0, 5.5, -1.8],
       ]),
     ],
     ...TABLE_VIEW,

@@ -27,7 +27,9 @@ const JOINT_RADIUS = STRAW.radius + 0.1;
 const JOINT_LENGTH = 1.6;
 const MAST_BOTTOM = APEX_HEIGHT / 2 + 0.6;
 const MAST_TOP = MAST_BOTTOM + STRAW.length;
-const TOWER_VIEWPOINT: Point = [0.18, 0.42, 1];
+/** The mast stands on the cross bar, beside the tips of the legs. */
+const MAST_OFFSET = { angle: 120, radius: 0.9 };
+const TOWER_VIEWPOINT: Point = [-0.13, 0.42, 1];
 
 function getPolarPoint(angle: number, radius: number, height: number = STRAW.radius): Point {
   const radians = MathUtils.degToRad(angle);
@@ -104,26 +106,26 @@ function createCrossBar(): Object3D {
   );
 }
 
+function getMastPoint(height: number): Point {
+  return getPolarPoint(MAST_OFFSET.angle, MAST_OFFSET.radius, height);
+}
+
 function createMast(): Object3D {
-  const foot: Point = [0, MAST_BOTTOM, 0];
-  const tip: Point = [0, MAST_TOP, 0];
+  const foot = getMastPoint(MAST_BOTTOM);
+  const tip = getMastPoint(MAST_TOP);
   return createGroup(
     createStrut(foot, tip, palette.purple),
     createJointTape(foot, tip),
-    createTapeWrap([0, APEX_HEIGHT, 0], 'y', 0.95, 1.4),
+    createTapeWrap(getPolarPoint(MAST_OFFSET.angle, 0.2, APEX_HEIGHT - 0.2), 'y', 1.1, 1.2),
   );
 }
 
 function createFlag(): Object3D {
-  return createGroup(
-    createTapeWrap([0, MAST_TOP - 1.2, 0], 'y', STRAW.radius, 2.2),
-    createTapePatch({
-      length: 5,
-      width: 2.2,
-      position: [2.6, MAST_TOP - 1.2, 0],
-      rotation: [90, 0, 0],
-    }),
+  const flag = createGroup(
+    createTapeWrap([0, 0, 0], 'y', STRAW.radius, 2.2),
+    createTapePatch({ length: 5, width: 2.2, position: [2.6, 0, 0], rotation: [90, 0, 0] }),
   );
+  return translateObject(flag, getMastPoint(MAST_TOP - 1.2));
 }
 
 function createFrame(): Object3D {
@@ -178,11 +180,12 @@ export const steps: Illustration[] = [
       createCrossBar(),
       markNew(createMast()),
       createArrow([
-        [3, 28, 0],
-        [3, 21, 0],
+        [4, 21, 0],
+        [4, 16, 0],
       ]),
     ],
-    viewpoint: TOWER_VIEWPOINT,
+    viewpoint: [-0.1, 0.65, 1],
+    closeUp: { center: [0, 13.5, 0], radius: 8.5 },
   }),
   () => ({
     objects: [createFrame(), createCrossBar(), createMast(), markNew(createFlag())],

@@ -8,6 +8,7 @@ import {
   createDimension,
   createGroup,
   createLabel,
+  createLine,
   createTapePatch,
   createTapeStrip,
   markNew,
@@ -28,9 +29,16 @@ const { length: TRACK_LENGTH, radius: TRACK_RADIUS } = CARDBOARD_TUBE;
 const BOX = { width: 19, height: 28, depth: 6 };
 const RAMP_INDEXES = [0, 1, 2, 3, 4];
 const RAMP_ANGLE = 9;
+const RAMP_DROP = 1.5;
+const FRONT_EDGE_Z = 2 * TRACK_RADIUS;
 const RAMP_PITCH = 4.2;
 const TOP_RAMP_HEIGHT = 24.6;
 const RUN_VIEWPOINT: Point = [0.09, 0.4, 1];
+// The low camera keeps the gap between two ramps visible.
+const TOP_RAMPS_VIEW = {
+  viewpoint: [0.09, 0.14, 1],
+  closeUp: { center: [0, 22.5, TRACK_RADIUS], radius: 8.5 },
+} as const;
 
 /** Creates a half tube along X, with its two long edges at y = 0. */
 function createTrack(): Object3D {
@@ -203,18 +211,34 @@ export const steps: Illustration[] = [
     objects: [
       createStand(),
       markNew(createRamp(0)),
-      createLabel([2.8, 22.8, TRACK_RADIUS], 'Low end', [290, 0]),
+      createTopMarble([6.1, -2.4, 0]),
+      createLine(
+        [
+          [-7.4, TOP_RAMP_HEIGHT + RAMP_DROP / 2, FRONT_EDGE_Z],
+          [4, TOP_RAMP_HEIGHT + RAMP_DROP / 2, FRONT_EDGE_Z],
+        ],
+        { color: palette.ink, widthPx: 4, dashPx: [10, 10] },
+      ),
+      createDimension(
+        [4, TOP_RAMP_HEIGHT + RAMP_DROP / 2, FRONT_EDGE_Z],
+        [4, TOP_RAMP_HEIGHT - RAMP_DROP / 2, FRONT_EDGE_Z],
+        '1.5 cm',
+        { labelOffsetPx: [150, 0] },
+      ),
     ],
-    viewpoint: RUN_VIEWPOINT,
+    ...TOP_RAMPS_VIEW,
   }),
   () => ({
     objects: [
       createStand(),
       createRamp(0),
       markNew(createRamp(1)),
-      createLabel([-2.8, 18.4, TRACK_RADIUS], 'Low end', [-290, 0]),
+      createLabel([-2.6, 18.4, FRONT_EDGE_Z], 'Low end', [-180, 60]),
+      createDimension([2.8, 20.5, FRONT_EDGE_Z], [2.8, 21.7, FRONT_EDGE_Z], '1 cm', {
+        labelOffsetPx: [130, -150],
+      }),
     ],
-    viewpoint: RUN_VIEWPOINT,
+    ...TOP_RAMPS_VIEW,
   }),
   () => ({
     objects: [
