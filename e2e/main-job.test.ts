@@ -29,6 +29,8 @@ test('a parent signs in, scans, confirms, builds and shares a project', async ({
   await app.pressButton('Close dialog');
 
   await app.pressButton('Save');
+  await app.pressButton('Yes, we used them');
+  await app.waitForText('What shall we');
   await page.reload();
   await app.openTab('My Projects');
   await app.openTab('Completed');

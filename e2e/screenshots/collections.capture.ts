@@ -25,7 +25,7 @@ test('Parts Box and Settings', async ({ app, page }) => {
   await app.pressButton('Take a photo');
   await app.chooseSampleTray();
   await app.getControl('button', 'Change photo').waitFor();
-  await app.enterText('Name', `A ${LONG_NAME.slice(2)}`);
+  await app.enterText('Name', LONG_NAME);
   await app.pressButton('Back');
   await captureScreen(page, 'part-discard');
   await app.pressButton('Keep editing');
@@ -34,6 +34,7 @@ test('Parts Box and Settings', async ({ app, page }) => {
   await app.pressButton('Delete part');
   await captureScreen(page, 'parts-offline');
 
+  await app.pressButton('Undo');
   await app.openTab('Home');
   await app.pressButton('Settings');
   await captureScreen(page, 'settings');

@@ -65,7 +65,7 @@ test('Project Detail and the free Guide', async ({ app, page }) => {
 test('The Pro Guide and Completion', async ({ app, page }) => {
   await app.signIn({ isPro: true });
   await app.arrangeParts(HOUSEHOLD_PARTS);
-  await app.arrangeBuild('cup-telephone', { currentStep: 2 });
+  await app.arrangeBuild('cup-telephone', { currentStep: 1 });
   await app.arrangeBuild('balloon-racer', { currentStep: 4 });
   await page.reload();
   await app.waitForText('Keep building');
@@ -92,9 +92,7 @@ test('The Pro Guide and Completion', async ({ app, page }) => {
   await app.enterText('Result of try 2', '210');
   await app.pressButton('Add to the chart');
   await captureScreen(page, 'completion-chart', app.getControl('heading', 'You built it!'));
-  await captureScreen(
-    page,
-    'completion-subtraction',
-    app.getControl('heading', 'Take these out of your Parts Box?'),
-  );
+
+  await app.pressButton('Save');
+  await captureScreen(page, 'completion-subtraction');
 });

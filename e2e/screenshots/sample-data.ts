@@ -1,5 +1,5 @@
 /** Has the maximum of 60 characters. */
-export const LONG_NAME = 'Wobbly purple thingamajig from the very back of the cupboard';
+export const LONG_NAME = 'Almost purple thingamajig from the very back of the cupboard';
 
 export const HOUSEHOLD_PARTS = {
   'bottle cap': 9,

@@ -13,7 +13,7 @@ import { createStylesHook } from './theme';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, type Spacing } from './tokens';
 
 const MIN_EDGE_PADDING = 16;
-const HERO_SCROLL_THRESHOLD = 48;
+const HERO_SCROLL_THRESHOLD = 72;
 
 interface ScreenPadding {
   top: number;
@@ -58,15 +58,8 @@ export function Screen({
 
   return (
     <View style={styles.screen}>
-      <View
-        style={[
-          styles.column,
-          styles.header,
-          hero ? styles.floatingHeader : null,
-          { paddingTop: padding.top },
-        ]}
-      >
-        {header}
+      <View style={hero ? [styles.floatingHeader, isScrolled && styles.opaqueHeader] : null}>
+        <View style={[styles.column, styles.header, { paddingTop: padding.top }]}>{header}</View>
       </View>
       <KeyboardAwareScrollView
         ref={scrollRef}
@@ -92,7 +85,7 @@ export function Screen({
           {children}
         </View>
       </KeyboardAwareScrollView>
-      {hero ? <HeroStatusBar isScrolled={isScrolled} /> : null}
+      {hero && !isScrolled ? <HeroStatusBar /> : null}
       {footer ? (
         <KeyboardStickyView offset={{ opened: padding.bottom - MIN_EDGE_PADDING }}>
           <View
@@ -107,13 +100,9 @@ export function Screen({
   );
 }
 
-/** A hero is light in both themes. Once it scrolls away, a strip keeps content off the status bar. */
-function HeroStatusBar({ isScrolled }: { isScrolled: boolean }): ReactElement | null {
-  const styles = useScreenStyles();
-  const height = useSafeAreaInsets().top;
-  const isFocused = useIsFocused();
-  if (isScrolled) return <View style={[styles.statusBarStrip, { height }]} />;
-  return isFocused ? <StatusBar style="dark" /> : null;
+/** A hero is light in both themes, so the status bar over it is dark. */
+function HeroStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar style="dark" /> : null;
 }
 
 export const useScreenStyles = createStylesHook((colors) => ({
@@ -124,14 +113,9 @@ export const useScreenStyles = createStylesHook((colors) => ({
     alignSelf: 'center',
     paddingHorizontal: SCREEN_MARGIN,
   },
-  header: { gap: 12, paddingBottom: 8 },
-  floatingHeader: {
-    position: 'absolute',
-    zIndex: 1,
-    alignItems: 'flex-start',
-    pointerEvents: 'box-none',
-  },
-  statusBarStrip: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.background },
+  header: { gap: 12, paddingBottom: 8, pointerEvents: 'box-none' },
+  floatingHeader: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  opaqueHeader: { backgroundColor: colors.background, pointerEvents: 'auto' },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1 },
   footer: { gap: 8, paddingTop: 12, backgroundColor: colors.background },

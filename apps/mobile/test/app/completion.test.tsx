@@ -48,12 +48,14 @@ it('acceptance check 8: Share carries the photo and note, and the project is und
     ]),
   );
   await pressButton('Save');
+  await pressButton('Keep them');
   await openCompletedTab();
   expect(screen.getByRole('button', { name: /^Sail Car, Built/ })).toBeOnTheScreen();
 });
 
 it('returns to Home on Save', async () => {
-  await pressButtonRepeatedly('Save');
+  await pressButton('Save');
+  await pressButton('Keep them');
 
   expect(await screen.findByRole('button', { name: 'Scan materials' })).toBeOnTheScreen();
 });
@@ -120,16 +122,18 @@ describe('the challenge', () => {
 
 describe('the subtraction offer', () => {
   it('subtracts once, removes a part at zero and leaves a bulk material', async () => {
-    await pressButtonRepeatedly('Yes, we used them');
     await pressButton('Save');
+    await pressButtonRepeatedly('Yes, we used them');
     await openTab('Parts Box');
 
     expect(listPartRows()).toEqual(['Bottle cap ×2', 'Paper ×1']);
   });
 
-  it('disappears when it is declined', async () => {
+  it('changes no part when it is declined', async () => {
+    await pressButton('Save');
     await pressButton('Keep them');
+    await openTab('Parts Box');
 
-    expect(screen.queryByText('Take these out of your Parts Box?')).toBeNull();
+    expect(listPartRows()).toEqual(['Bottle cap ×6', 'Paper ×1', 'Straw ×2']);
   });
 });

@@ -86,6 +86,17 @@ it('advances while every request stalls', async () => {
   expect(screen.getByText('Summary of step 2.')).toBeOnTheScreen();
 });
 
+it('does not render the rest of the app again when a step advances', async () => {
+  await openGuide();
+  const getHomeProps = () =>
+    screen.getByText('Scan materials', { includeHiddenElements: true }).props;
+  const propsBeforeTick = getHomeProps();
+
+  await pressButton('Next');
+
+  expect(getHomeProps()).toBe(propsBeforeTick);
+});
+
 it('shows the caution but no picture or childCaution on the free plan', async () => {
   await openGuide({ currentStep: ADULT_STEP_INDEX });
 

@@ -136,6 +136,16 @@ describe('editing a part', () => {
     expect(listPartRows()).toEqual(['Cork ×3', 'Straw ×3']);
   });
 
+  it('does not render the row of another part again', async () => {
+    const getStrawProps = () => screen.getByText('Straw', { includeHiddenElements: true }).props;
+    const propsBeforeEdit = getStrawProps();
+
+    await pressButton('More: cork');
+    await pressButton('Save');
+
+    expect(getStrawProps()).toBe(propsBeforeEdit);
+  });
+
   it('refuses a name of 61 characters', async () => {
     await enterText('Name', 'a'.repeat(61));
 

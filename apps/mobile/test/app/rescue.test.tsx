@@ -122,6 +122,14 @@ it('does not pass a disassembly step with a tap', async () => {
   expect(screen.getByLabelText('Step 1 of 2')).toBeOnTheScreen();
 });
 
+it('leads from a disassembly step to the decision on "Stop here and decide"', async () => {
+  await openFirstStep();
+
+  await pressButton('Stop here and decide');
+
+  expect(screen.getByText('What will you do?')).toBeOnTheScreen();
+});
+
 it('selects the toy type that the name suggests', async () => {
   await describeToy('windup duck');
 

@@ -59,7 +59,15 @@ export async function addPhoto() {
 
 /** Returns the labels of the buttons whose name matches `name`, in screen order. */
 export function listButtonLabels(name) {
-  return screen.queryAllByRole('button', { name }).map(({ props }) => props.accessibilityLabel);
+  return screen
+    .queryAllByRole('button', { name })
+    .sort((first, second) => findListIndex(first) - findListIndex(second))
+    .map(({ props }) => props.accessibilityLabel);
+}
+
+/** FlashList recycles its cells, so their `index` prop gives their order, not the element tree. */
+function findListIndex(element) {
+  return element ? (element.props.index ?? findListIndex(element.parent)) : 0;
 }
 
 /** Returns "Name ×quantity" for each visible row of the Parts Box. */

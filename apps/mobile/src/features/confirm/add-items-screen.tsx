@@ -18,9 +18,7 @@ export function AddItemsScreen(): ReactElement {
       showToast({ text: `A list holds up to ${MAX_MATCH_ITEM_COUNT} things. Remove one first.` });
       return false;
     }
-    const isAdded = editItems((items) => addItem(items, item));
-    if (isAdded) showToast({ text: `Added ${item.name} ×${item.quantity}` });
-    return isAdded;
+    return editItems((items) => addItem(items, item));
   }
 
   return (

@@ -6,10 +6,11 @@ import { Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme';
 import { radii } from '../../ui/tokens';
 import { CONCEPTS } from '../projects/concepts';
+import { CautionLayout } from './caution-layout';
 import { formatSupply, listSupplies, type StepProps, type Supply } from './step-content';
 import { StepInstruction } from './step-instruction';
-import { StepNotices } from './step-notices';
 import { StepPicture } from './step-picture';
+import { SubstituteNotes } from './substitute-notes';
 
 /** Pro's layout: one large picture with a parts inset, and the detailed text. */
 export function PictureStep({
@@ -20,21 +21,23 @@ export function PictureStep({
   const supplies = listSupplies({ project, step });
   return (
     <>
-      <StepPicture
-        imageKey={imageKey}
-        signedUrl={step.imageUrl}
-        description={step.imageHint}
-        color={CONCEPTS[project.conceptId].pictureColor}
-      >
-        {supplies.length > 0 && <SupplyInset supplies={supplies} />}
-      </StepPicture>
-      <StepInstruction
-        stepNumber={step.n}
-        stepCount={project.steps.length}
-        title={step.title}
-        text={step.text}
-      />
-      <StepNotices project={project} step={step} />
+      <CautionLayout step={step}>
+        <StepPicture
+          imageKey={imageKey}
+          signedUrl={step.imageUrl}
+          description={step.imageHint}
+          color={CONCEPTS[project.conceptId].pictureColor}
+        >
+          {supplies.length > 0 && <SupplyInset supplies={supplies} />}
+        </StepPicture>
+        <StepInstruction
+          stepNumber={step.n}
+          stepCount={project.steps.length}
+          title={step.title}
+          text={step.text}
+        />
+      </CautionLayout>
+      <SubstituteNotes project={project} step={step} />
     </>
   );
 }

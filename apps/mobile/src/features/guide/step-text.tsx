@@ -7,6 +7,9 @@ import { fontFamilies } from '../../ui/tokens';
 // A metric length with its optional conversion, such as "3 cm (1¼ in)" or "8 × 16 cm".
 const LENGTH_PATTERN = /(\d[\d.]*(?: (?:×|by) [\d.]+)? [cm]?m\b(?: \([^)]*\))?)/;
 
+const SPACE_BEFORE_UNIT = / (?=([cm]?m|in|ft)\b)/g;
+const NO_BREAK_SPACE = '\u00A0';
+
 interface StepTextProps {
   text: string;
   variant: 'guide' | 'guideLarge';
@@ -24,7 +27,7 @@ export function StepText({ text, variant }: StepTextProps): ReactElement {
           segment
         ) : (
           <NativeText key={index} style={lengthStyle}>
-            {segment}
+            {segment.replace(SPACE_BEFORE_UNIT, NO_BREAK_SPACE)}
           </NativeText>
         ),
       )}

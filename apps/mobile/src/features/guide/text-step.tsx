@@ -6,9 +6,10 @@ import { Heading, Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme';
 import { radii } from '../../ui/tokens';
 import { useIsCompact } from '../../ui/use-is-compact';
+import { CautionLayout } from './caution-layout';
 import { formatSupply, listSupplies, type StepProps } from './step-content';
-import { StepNotices } from './step-notices';
 import { StepText } from './step-text';
+import { SubstituteNotes } from './substitute-notes';
 
 /** The free plan's layout: the step's summary in large type. */
 export function TextStep({ project, step }: StepProps): ReactElement {
@@ -18,30 +19,32 @@ export function TextStep({ project, step }: StepProps): ReactElement {
 
   return (
     <>
-      <View style={[styles.card, isCompact && styles.compactCard]}>
-        <Row
-          gap={12}
-          accessible
-          role="group"
-          aria-label={`Step ${step.n} of ${project.steps.length}`}
-        >
-          <View style={[styles.number, isCompact && styles.compactNumber]}>
-            <Text
-              variant={isCompact ? 'heading' : 'display'}
-              color="onPrimary"
-              allowFontScaling={false}
-            >
-              {step.n}
+      <CautionLayout step={step}>
+        <View style={[styles.card, isCompact && styles.compactCard]}>
+          <Row
+            gap={12}
+            accessible
+            role="group"
+            aria-label={`Step ${step.n} of ${project.steps.length}`}
+          >
+            <View style={[styles.number, isCompact && styles.compactNumber]}>
+              <Text
+                variant={isCompact ? 'heading' : 'display'}
+                color="onPrimary"
+                allowFontScaling={false}
+              >
+                {step.n}
+              </Text>
+            </View>
+            <Text variant="subheading" color="textSecondary">
+              of {project.steps.length} steps
             </Text>
-          </View>
-          <Text variant="subheading" color="textSecondary">
-            of {project.steps.length} steps
-          </Text>
-        </Row>
-        <Heading variant="title">{step.title}</Heading>
-        <StepText text={step.text} variant={isCompact ? 'guide' : 'guideLarge'} />
-      </View>
-      <StepNotices project={project} step={step} />
+          </Row>
+          <Heading variant="title">{step.title}</Heading>
+          <StepText text={step.text} variant={isCompact ? 'guide' : 'guideLarge'} />
+        </View>
+      </CautionLayout>
+      <SubstituteNotes project={project} step={step} />
       {supplies.length > 0 && (
         <Card gap={8}>
           <Heading variant="subheading">For this step</Heading>

@@ -43,6 +43,7 @@ const SECTIONS: ArticleSection[] = [
     title: 'Deleting everything',
     points: [
       'Delete your account in Settings to remove all your records and photos from our server and from this device.',
+      'We keep a store’s purchase number, with no link to you, so that a refunded purchase cannot be used again.',
     ],
   },
 ];

@@ -25,8 +25,7 @@ export function BadgeShelf(): ReactElement {
       <Column gap={2}>
         <Heading variant="subheading">Your badges</Heading>
         <Text variant="caption" color="textSecondary">
-          Earn a star for {formatList(BADGE_LEVEL_THRESHOLDS.map(String))} different builds of one
-          kind.
+          Stars for {formatList(BADGE_LEVEL_THRESHOLDS.map(String))} projects of a kind.
         </Text>
       </Column>
       <View style={styles.grid}>

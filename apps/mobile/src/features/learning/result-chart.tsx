@@ -1,14 +1,13 @@
 import { MotiView } from 'moti';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import type { ColorName } from '../../ui/tokens';
 
-const LABEL_WIDTH = 44;
-const DIGIT_WIDTH = 10;
-const BAR_HEIGHT = 20;
+const LABEL_WIDTH = 50;
+const CHARACTER_WIDTH = 9;
 
 interface Bar {
   label: string;
@@ -17,6 +16,7 @@ interface Bar {
 }
 
 interface ResultChartProps {
+  /** A symbol such as "cm", or a regular plural such as "coins". */
   unit: string;
   predictedValue: number | null;
   measurements: number[];
@@ -41,42 +41,49 @@ export function ResultChart({
   const maxValue = Math.max(...bars.map(({ value }) => value));
   // Every value gets the same width, so that all bars share one scale.
   const valueWidth =
-    DIGIT_WIDTH * fontScale * Math.max(...bars.map(({ value }) => String(value).length));
+    CHARACTER_WIDTH *
+    fontScale *
+    Math.max(...bars.map(({ value }) => formatMeasurement(value, unit).length));
 
   return (
     <Column gap={8}>
-      {bars.map(({ label, value, color }) => (
-        <Row key={label} accessible role="img" aria-label={`${label}: ${value} ${unit}`}>
-          <View style={{ width: LABEL_WIDTH * fontScale }}>
-            <Text variant="caption" color="textSecondary">
-              {label}
-            </Text>
-          </View>
-          <Column fill>
+      {bars.map(({ label, value, color }) => {
+        const percentage = maxValue === 0 ? 0 : (100 * value) / maxValue;
+        return (
+          <Row
+            key={label}
+            gap={0}
+            accessible
+            role="img"
+            aria-label={`${label}: ${formatMeasurement(value, unit)}`}
+          >
+            <View style={{ width: LABEL_WIDTH * fontScale }}>
+              <Text variant="caption" color="textSecondary">
+                {label}
+              </Text>
+            </View>
             <MotiView
               from={{ scaleX: 0 }}
               animate={{ scaleX: 1 }}
               transition={{ type: 'timing', duration: 400 }}
-              style={{
-                width: `${maxValue === 0 ? 0 : (100 * value) / maxValue}%`,
-                minWidth: 4,
-                height: BAR_HEIGHT,
-                borderRadius: 8,
-                backgroundColor: colors[color],
-                transformOrigin: 'left',
-              }}
+              style={[styles.bar, { flexGrow: percentage, backgroundColor: colors[color] }]}
             />
-          </Column>
-          <View style={{ width: valueWidth }}>
-            <Text variant="captionStrong" align="right">
-              {value}
-            </Text>
-          </View>
-        </Row>
-      ))}
-      <Text variant="caption" color="textSecondary" align="right" aria-hidden>
-        {unit}
-      </Text>
+            <View style={[styles.value, { width: valueWidth }]}>
+              <Text variant="captionStrong">{formatMeasurement(value, unit)}</Text>
+            </View>
+            <View style={{ flexGrow: 100 - percentage }} />
+          </Row>
+        );
+      })}
     </Column>
   );
 }
+
+function formatMeasurement(value: number, unit: string): string {
+  return `${value} ${value === 1 ? unit.replace(/([sxz]|[cs]h)es$|s$/, '$1') : unit}`;
+}
+
+const styles = StyleSheet.create({
+  bar: { minWidth: 4, height: 20, borderRadius: 8, transformOrigin: 'left' },
+  value: { maxWidth: '40%', marginLeft: 10 },
+});

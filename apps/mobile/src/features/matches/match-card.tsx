@@ -33,7 +33,7 @@ export function MatchCard({ match }: { match: ProjectMatch }): ReactElement {
       label={`${match.title}. ${readinessText}. ${coverageText}. ${formatProjectFacts(match)}.`}
       onPress={() => openMatch(match)}
     >
-      <ProjectCover project={match} aspectRatio={1.8}>
+      <ProjectCover project={match} aspectRatio={1.65}>
         <PictureOverlay>
           <Tag
             isOnPicture

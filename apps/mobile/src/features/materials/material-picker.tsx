@@ -5,8 +5,9 @@ import {
   type Category,
   type ParsedItem,
 } from '@kids-stem/domain';
+import Check from 'lucide-react-native/icons/check';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { PressableCard } from '../../ui/card';
 import { capitalizeText } from '../../ui/format-text';
@@ -14,8 +15,10 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { ListScreen } from '../../ui/list-screen';
 import { MaterialPicture } from '../../ui/material-picture';
+import { Tag } from '../../ui/tag';
 import { TitledText } from '../../ui/titled-text';
 import { SearchField } from '../../ui/text-field';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { useColumnCount } from '../../ui/use-column-count';
 import { ITEM_ERROR_TEXT } from './material-text';
 import { MaterialTile, MIN_TILE_WIDTH } from './material-tile';
@@ -35,8 +38,8 @@ export interface MaterialPickerProps {
   initialText?: string;
   /** Returns the count to show on a material's tile. */
   getPickedQuantity?: (materialId: string) => number;
-  /** Returns false when the item was refused, which keeps the typed text. */
-  onPick: (item: PickedItem) => boolean;
+  /** Returns false to refuse the item, which keeps the typed text. `repeatPick` picks it again. */
+  onPick: (item: PickedItem, repeatPick: () => void) => boolean;
 }
 
 /** A screen with a searchable picture grid of materials, which also accepts any typed name. */
@@ -49,20 +52,32 @@ export function MaterialPicker({
   onPick,
 }: MaterialPickerProps): ReactElement {
   const [text, setText] = useState(initialText);
+  // State lags one render behind, so the ref keeps a repeated tap from picking the text again.
+  const pickedTextRef = useRef<string>(undefined);
+  const [lastPickedItem, setLastPickedItem] = useState<PickedItem | null>(null);
   const columnCount = useColumnCount(MIN_TILE_WIDTH);
   const typedItem = parseItemText(text);
   const errorText =
     typedItem.ok || typedItem.error === 'empty_name' ? null : ITEM_ERROR_TEXT[typedItem.error];
 
+  function changeText(newText: string): void {
+    pickedTextRef.current = undefined;
+    setText(newText);
+  }
+
   function pickItem({ name, materialId }: Pick<ParsedItem, 'name' | 'materialId'>): boolean {
-    if (errorText !== null) return false;
+    if (errorText !== null || (text !== '' && text === pickedTextRef.current)) return false;
     const { quantity, hasQuantity } = typedItem.ok
       ? typedItem
       : { quantity: 1, hasQuantity: false };
     const category = findMaterial(materialId)?.category ?? 'other';
-    const isPicked = onPick({ name, materialId, category, quantity, hasQuantity });
-    if (isPicked) setText('');
-    return isPicked;
+    const item = { name, materialId, category, quantity, hasQuantity };
+    if (!onPick(item, () => pickItem(item))) return false;
+
+    pickedTextRef.current = text;
+    setText('');
+    setLastPickedItem(item);
+    return true;
   }
 
   /** Returns false when the field still holds text that was not picked. */
@@ -85,12 +100,19 @@ export function MaterialPicker({
             returnKeyType="done"
             value={text}
             errorText={errorText}
-            onChangeText={setText}
+            onChangeText={changeText}
             onSubmitEditing={submitText}
           />
         </>
       }
-      footer={doneAction && <Button label={doneAction.label} onPress={finishPicking} />}
+      footer={
+        doneAction && (
+          <>
+            {lastPickedItem && <AddedNotice item={lastPickedItem} />}
+            <Button label={doneAction.label} onPress={finishPicking} />
+          </>
+        )
+      }
       listHeader={
         typedItem.ok && (
           <TypedItemCard verb={verb} item={typedItem} onPress={() => pickItem(typedItem)} />
@@ -109,6 +131,16 @@ export function MaterialPicker({
         />
       )}
     />
+  );
+}
+
+function AddedNotice({ item }: { item: PickedItem }): ReactElement {
+  const text = `Added ${item.name}${item.hasQuantity ? ` ×${item.quantity}` : ''}`;
+  useAnnouncement(text);
+  return (
+    <Row justify="center">
+      <Tag tone="success" icon={Check} label={text} />
+    </Row>
   );
 }
 

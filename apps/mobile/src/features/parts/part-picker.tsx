@@ -1,7 +1,6 @@
 import { MAX_QUANTITY } from '@kids-stem/domain';
 import type { ReactElement } from 'react';
 import { createId, useAccount, useParts } from '../../account';
-import { useShowToast } from '../../ui/toast';
 import { useLocalEdit } from '../../ui/use-local-edit';
 import { findMergeTarget } from '../materials/item-key';
 import {
@@ -19,10 +18,9 @@ export function PartPicker(
   const { store } = useAccount();
   const parts = useParts();
   const runEdit = useLocalEdit();
-  const showToast = useShowToast();
   const openPaywall = useOpenPaywall();
 
-  function addPart(item: PickedItem): boolean {
+  function addPart(item: PickedItem, repeatPick: () => void): boolean {
     const { name, category, quantity } = item;
     const part =
       findMergeTarget(store.listParts(), name) ??
@@ -41,8 +39,7 @@ export function PartPicker(
         ...part,
         quantity: Math.min(MAX_QUANTITY, part.quantity + quantity),
       });
-      if (isSaved) return showToast({ text: `Added ${name} ×${quantity}` });
-      openPaywall('part_limit', () => addPart(item));
+      if (!isSaved) openPaywall('part_limit', repeatPick);
     });
     return isSaved;
   }

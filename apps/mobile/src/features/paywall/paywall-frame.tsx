@@ -26,7 +26,7 @@ export function PaywallFrame({ title, text, footer, children }: PaywallFrameProp
     <Screen
       header={<PaywallCloseButton />}
       hero={
-        <Hero color="primaryTint" heightRatio={0.24}>
+        <Hero color="picturePurple" heightRatio={0.24}>
           <View style={styles.picture}>
             <Illustration name="pro-group" />
           </View>

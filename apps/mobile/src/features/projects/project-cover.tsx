@@ -1,8 +1,11 @@
 import type { ProjectSummary } from '@kids-stem/domain';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { PictureFrame } from '../../ui/picture-frame';
 import { StoredImage } from '../photos/stored-image';
 import { CONCEPTS } from './concepts';
+
+const OVERLAY_CLEARANCE = 24;
 
 interface ProjectCoverProps {
   project: Pick<ProjectSummary, 'conceptId' | 'coverImageKey'>;
@@ -25,7 +28,9 @@ export function ProjectCover({
       width={width}
       aspectRatio={aspectRatio}
     >
-      <StoredImage imageKey={project.coverImageKey} />
+      <View style={{ flex: 1, paddingTop: children ? OVERLAY_CLEARANCE : 0 }}>
+        <StoredImage imageKey={project.coverImageKey} />
+      </View>
       {children}
     </PictureFrame>
   );

@@ -7,9 +7,11 @@ import { useState, type ReactElement } from 'react';
 import { BulletList } from '../../ui/bullet-list';
 import { Button } from '../../ui/button';
 import { IconTile } from '../../ui/icon';
+import { Illustration } from '../../ui/illustration';
 import { Column } from '../../ui/layout';
 import { OptionCard } from '../../ui/option-card';
 import { Panel } from '../../ui/panel';
+import { PictureFrame } from '../../ui/picture-frame';
 import { TitledText } from '../../ui/titled-text';
 import { RescuePage, type RescueProps } from './rescue-page';
 import { DECISION_LABELS, STOP_CONDITION_TEXT } from './rescue-text';
@@ -72,7 +74,13 @@ export function DecisionPage({ rescue, onBack, onNext }: DecisionPageProps): Rea
         />
       }
     >
-      {isStopped && <StopPanel rescue={rescue} />}
+      {isStopped ? (
+        <StopPanel rescue={rescue} />
+      ) : (
+        <PictureFrame color="pictureYellow" radius="hero" flexGrow={1} maxHeight={260}>
+          <Illustration name="broken-toy" />
+        </PictureFrame>
+      )}
       <Column gap={12} role="radiogroup">
         {options.map(({ value, icon, tone, text }) => (
           <OptionCard

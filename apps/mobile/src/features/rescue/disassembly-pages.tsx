@@ -7,6 +7,8 @@ import { Callout } from '../../ui/callout';
 import { HoldButton } from '../../ui/hold-button';
 import { Panel } from '../../ui/panel';
 import { Text } from '../../ui/text';
+import { TextButton } from '../../ui/text-button';
+import { CautionLayout } from '../guide/caution-layout';
 import { StepInstruction } from '../guide/step-instruction';
 import { StepPicture } from '../guide/step-picture';
 import { GuidanceDisclaimer } from '../information/guidance-disclaimer';
@@ -48,21 +50,21 @@ export function DisassemblyPages({ rescue, onBack, onNext }: DisassemblyPagesPro
         />
       }
     >
-      <StepPicture
-        imageKey={step.imageKey}
-        signedUrl={step.imageUrl}
-        description={step.imageHint}
-        color="pictureBlue"
-      />
-      <StepInstruction
-        stepNumber={stepNumber}
-        stepCount={stepCount}
-        title={step.title}
-        text={step.text}
-      />
-      {step.caution !== null && (
-        <Callout tone="caution" icon={TriangleAlert} title="Take care" text={step.caution} />
-      )}
+      <CautionLayout step={step}>
+        <StepPicture
+          imageKey={step.imageKey}
+          signedUrl={step.imageUrl}
+          description={step.imageHint}
+          color="pictureBlue"
+        />
+        <StepInstruction
+          stepNumber={stepNumber}
+          stepCount={stepCount}
+          title={step.title}
+          text={step.text}
+        />
+      </CautionLayout>
+      <TextButton label="Stop here and decide" onPress={onNext} />
     </RescuePage>
   );
 }
