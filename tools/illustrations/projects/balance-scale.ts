@@ -10,6 +10,7 @@ import {
   createCurvedArrow,
   createDimension,
   createGroup,
+  createHand,
   createKnot,
   createTapeBridge,
   createTapeStrip,
@@ -36,7 +37,7 @@ import { createTable } from './shared/table';
 const STRING_STYLE = { color: palette.purple, radius: 0.16 };
 const HANDLE_X = 13;
 const HANDLE_HEIGHT = 11;
-const TABLE_TOP_Y = 9;
+const TABLE_TOP_Y = 13;
 const TILT_ANGLE = 14;
 // From any viewpoint off x = 0, a level ruler appears tilted.
 const FRONT_VIEW = { viewpoint: [0, 0.42, 1], hasGroundShadow: false } as const;
@@ -132,7 +133,7 @@ function createTautHanger(): Object3D {
 }
 
 function createSupport(): Object3D {
-  return translateObject(createTable([48, 39, 11]), [0, TABLE_TOP_Y, -STRING_STYLE.radius]);
+  return translateObject(createTable([48, 43, 11]), [0, TABLE_TOP_Y, -STRING_STYLE.radius]);
 }
 
 function createSupportTapes(): Object3D[] {
@@ -198,6 +199,7 @@ export const cover: Illustration = () => ({
       ],
       STRING_STYLE,
     ),
+    createHand([0, 5, 0], { wristDirection: [-1, 0.1, 0] }),
     placeObject(createBeam(), { rotation: [0, 0, TILT_ANGLE] }),
     ...createPans(TILT_ANGLE),
     createIncomingCoins(HANDLE_X, TILT_ANGLE),
@@ -237,7 +239,14 @@ export const steps: Illustration[] = [
     ],
     ...FRONT_VIEW,
   }),
-  () => ({ objects: [createScale(0), markNew(...createSupportTapes())], ...FRONT_VIEW }),
+  () => ({
+    objects: [
+      createScale(0),
+      markNew(...createSupportTapes()),
+      createDimension([3, 0, 0], [3, TABLE_TOP_Y, 0], '15 cm', { labelOffsetPx: [130, 0] }),
+    ],
+    ...FRONT_VIEW,
+  }),
   () => ({
     objects: [
       createScale(0, markNew(createLoopTape(0))),

@@ -11,6 +11,7 @@ import {
   createGroup,
   createHand,
   createLabel,
+  createLathe,
   createRingPoints,
   createRotationArrow,
   createTube,
@@ -25,9 +26,9 @@ import type { Illustration, Point } from '../kit';
 import {
   BOTTLE,
   createBottleCap,
+  createGloss,
   createPaperClip,
   createRoundedOutline,
-  createStraw,
   createTub,
   PAPER_CLIP,
   STRAW,
@@ -38,24 +39,38 @@ import { createSqueezedBottle } from './shared/squeezed-bottle';
 // The top of the diver's fold is its origin.
 const PIECE_LENGTH = 8;
 const LEG_LENGTH = PIECE_LENGTH / 2;
+const STRAW_COLOR = palette.red;
 const FULL_LEVEL = BOTTLE.height - 0.3;
 const BASIN_LEVEL = 12;
 const VIEWPOINT: Point = [0.15, 0.25, 1];
 const DIVER_VIEW = { viewpoint: [0.25, -0.2, 1], hasGroundShadow: false } as const;
 
+/** Creates an upright straw that is centered on the origin. Stripes would suggest a paper straw. */
+function createPlasticStraw(length: number): Object3D {
+  const innerRadius = STRAW.radius - 0.05;
+  return createLathe(
+    [
+      [innerRadius, length / 2],
+      [innerRadius, -length / 2],
+      [STRAW.radius, -length / 2],
+      [STRAW.radius, length / 2],
+    ],
+    createGloss(STRAW_COLOR),
+  );
+}
+
+function createLyingStraw(length: number, center: Point): Object3D {
+  return placeObject(createPlasticStraw(length), { position: center, rotation: [0, 0, 90] });
+}
+
 function createFoldedStraw(): Object3D {
   const { radius } = STRAW;
   const length = LEG_LENGTH - 2 * radius;
   const legs = [-radius, radius].map((x) =>
-    placeObject(createStraw({ length, color: palette.red }), {
-      position: [x + radius, length / 2 - LEG_LENGTH, 0],
-      rotation: [0, 0, 90],
-    }),
+    translateObject(createPlasticStraw(length), [x, length / 2 - LEG_LENGTH, 0]),
   );
-  return createGroup(
-    ...legs,
-    createTube(createRingPoints([0, -2 * radius, 0], 'z', radius, 0, 180), radius, palette.red),
-  );
+  const foldPoints = createRingPoints([0, -2 * radius, 0], 'z', radius, 0, 180);
+  return createGroup(...legs, createTube(foldPoints, radius, createGloss(STRAW_COLOR)));
 }
 
 /** Creates a clip that hangs from its top end at `position`. */
@@ -143,27 +158,21 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      translateObject(createStraw({ color: palette.red }), [STRAW.length / 2, 0, 0]),
+      createLyingStraw(STRAW.length, [STRAW.length / 2, STRAW.radius, 0]),
       createCutLine([
         [PIECE_LENGTH, 0.8, -1.5],
         [PIECE_LENGTH, 0.8, 2],
       ]),
       createBadge([PIECE_LENGTH, 0.8, -3], 'scissors'),
       createDimension([0, 0, 2.8], [PIECE_LENGTH, 0, 2.8], '8 cm'),
+      createLabel([15, STRAW.radius, 0], 'Plastic', [40, -140]),
     ],
     viewpoint: viewpoints.high,
   }),
   () => ({
     objects: [
       markNew(createFoldedStraw()),
-      makeTranslucent(
-        translateObject(createStraw({ length: PIECE_LENGTH, color: palette.red }), [
-          0,
-          -2 * STRAW.radius,
-          -0.4,
-        ]),
-        0.18,
-      ),
+      makeTranslucent(createLyingStraw(PIECE_LENGTH, [0, -STRAW.radius, -0.4]), 0.12),
       ...[-1, 1].map((side) =>
         createCurvedArrow([side * 3.7, -1.1, 0], [side * 1.2, -3.8, 0], [side * 0.5, -0.5, 0]),
       ),

@@ -1,9 +1,12 @@
 import type { Object3D } from 'three';
 import {
   addPoints,
+  createArcPoints,
   createArrow,
   createBadge,
+  createCirclePoints,
   createDimension,
+  createExtrusion,
   createGroup,
   createLabel,
   createRectangularSheet,
@@ -13,8 +16,8 @@ import {
   placeObject,
   viewpoints,
 } from '../kit';
-import type { Illustration, IllustrationScene, Point } from '../kit';
-import { createScissors, translateObject } from '../parts';
+import type { Illustration, IllustrationScene, Point, Point2 } from '../kit';
+import { createMetal, translateObject } from '../parts';
 import { createMeasuredSheet } from './shared/measured-sheet';
 import {
   BULB_STRIP,
@@ -27,7 +30,7 @@ import {
   createMountedBulb,
   createSideWire,
   createWiredHolder,
-  TEST_GAP_Z,
+  TEST_GAP,
   TESTER_BOARD,
 } from './shared/tester-circuit';
 
@@ -72,15 +75,31 @@ function createStrippedWire(z: number, color: string): Object3D {
   );
 }
 
+/** Creates a door key whose bow is centered on the origin and whose blade points along X. */
+function createKey(): Object3D {
+  const outline: Point2[] = [
+    ...createArcPoints(1.15, 25, 335),
+    [4.2, -0.48],
+    [4.6, -0.1],
+    [4.1, 0.45],
+    [3.7, 0.15],
+    [3.3, 0.48],
+    [2.9, 0.1],
+    [2.5, 0.48],
+    [2.1, 0.2],
+    [1.8, 0.48],
+  ];
+  return createExtrusion(outline, 0.2, createMetal(palette.gray), {
+    holes: [createCirclePoints(0.3, [-0.5, 0])],
+  });
+}
+
 function createClosedCircuit(): Object3D {
   return createGroup(
     createWiredBulb(true),
     createWiredHolder(true),
     ...createGapTapes(),
-    placeObject(createScissors({ openAngle: 0 }), {
-      position: [4.4, 0.45, TEST_GAP_Z + 1.8],
-      rotation: [0, 158, 0],
-    }),
+    markNew(placeObject(createKey(), { position: [0.5, 0.65, 1.5], rotation: [0, -100, 0] })),
   );
 }
 
@@ -117,6 +136,14 @@ export const steps: Illustration[] = [
     ],
     viewpoint: viewpoints.high,
   }),
+  () => ({
+    objects: [
+      translateObject(createBulbStrip(), COIL_CENTER),
+      markNew(createSideWire()),
+      createLabel(addPoints(COIL_CENTER, [-0.35, 1.4, 0.45]), 'Metal side', [-270, -170]),
+    ],
+    viewpoint: [0.1, 0.6, 1],
+  }),
   () =>
     createBoardScene(
       markNew(createCoilWire()),
@@ -125,26 +152,24 @@ export const steps: Illustration[] = [
   () =>
     createBoardScene(
       createCoilWire(),
+      createSideWire(),
       markNew(createMountedBulb()),
       ...[-3, 3].map((x) =>
         createArrow([addPoints(COIL_CENTER, [x, 5, 0]), addPoints(COIL_CENTER, [x, 1.4, 0])]),
       ),
     ),
-  () => ({
-    ...createBoardScene(createCoilWire(), createMountedBulb(), markNew(createSideWire())),
-    viewpoint: [0.1, 0.6, 1],
-    closeUp: { center: addPoints(COIL_CENTER, [0, 1, 0]), radius: 4 },
-  }),
   () => createBoardScene(createWiredBulb(), markNew(createWiredHolder(false))),
-  () =>
-    createBoardScene(
+  () => ({
+    ...createBoardScene(
       createWiredBulb(),
       createWiredHolder(false),
       markNew(...createGapTapes()),
-      createDimension([-0.5, 0.5, TEST_GAP_Z + 0.9], [0.5, 0.5, TEST_GAP_Z + 0.9], '1 cm', {
-        labelOffsetPx: [0, 110],
+      createDimension([0, 0.6, TEST_GAP.backZ], [0, 0.6, TEST_GAP.frontZ], '1 cm', {
+        labelOffsetPx: [130, -140],
       }),
     ),
+    closeUp: { center: [0, 0.5, 2], radius: 5 },
+  }),
   () =>
     createBoardScene(
       createWiredBulb(),
@@ -154,14 +179,12 @@ export const steps: Illustration[] = [
         [5.7, 7.5, -3.6],
         [5.7, 3.6, -3.6],
       ]),
+      createLabel(addPoints(COIL_CENTER, [0, 3.4, 0]), 'Off', [0, -120]),
     ),
   () =>
     createBoardScene(
       createClosedCircuit(),
-      createArrow([
-        [0, 5, TEST_GAP_Z],
-        [0, 1.8, TEST_GAP_Z],
-      ]),
+      createLabel([1.1, 0.85, 1.7], 'Metal', [190, 50]),
       createBadge(addPoints(COIL_CENTER, [0, 7.4, 0]), 'check'),
     ),
 ];

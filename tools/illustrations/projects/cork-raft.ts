@@ -4,16 +4,19 @@ import {
   createAirPuff,
   createArcPoints,
   createArrow,
+  createBadge,
   createBentSheet,
   createChildHead,
   createCirclePoints,
   createCord,
+  createCutLine,
   createDimension,
   createDot,
   createGroup,
   createRectanglePoints,
   createRectangularSheet,
   createRingPoints,
+  createRod,
   createSheet,
   createWaterVolume,
   markNew,
@@ -37,7 +40,8 @@ import { createCornerCutout } from './shared/corner-cutout';
 // The corks lie along X, and the raft sails toward +X.
 const CORK_DIAMETER = 2 * CORK.radius;
 const MAST_BOTTOM = CORK_DIAMETER - 1;
-const MAST_TOP = MAST_BOTTOM + TOOTHPICK.length;
+const TRIMMED_LENGTH = 0.5;
+const MAST_TOP = MAST_BOTTOM + TOOTHPICK.length - TRIMMED_LENGTH;
 const SAIL_STYLE = { stock: 'card', color: palette.white } as const;
 /** A 5 cm sail bent to `radius` spans twice `halfAngle`, with its holes at `holeAngle`. */
 const SAIL = { size: 5, radius: 2.6, halfAngle: 55, holeAngle: 33, centerHeight: 4.6 };
@@ -68,11 +72,15 @@ function createHull(): Object3D {
   return createGroup(...createCorks(), ...createBands());
 }
 
-function createMast(): Object3D {
-  return placeObject(createToothpick(), {
-    position: [TOOTHPICK.radius, (MAST_BOTTOM + MAST_TOP) / 2, 0],
+function createUntrimmedMast(): Object3D {
+  return placeObject(createToothpick({ color: palette.wood }), {
+    position: [TOOTHPICK.radius, MAST_BOTTOM + TOOTHPICK.length / 2, 0],
     rotation: [0, 0, 90],
   });
+}
+
+function createMast(): Object3D {
+  return createRod([0, MAST_BOTTOM, 0], [0, MAST_TOP, 0], TOOTHPICK.radius, palette.wood);
 }
 
 function createSail(): Object3D {
@@ -92,7 +100,7 @@ function createFlatSail(): Object3D {
 }
 
 function createFlag(): Object3D {
-  return createBlock([1.9, 1.1, 0.26], [0.75, MAST_TOP - 1, 0], palette.tape);
+  return createBlock([1.9, 1.1, 0.26], [0.75, MAST_TOP - 0.6, 0], palette.tape);
 }
 
 function createRaft(position: Point): Object3D {
@@ -121,11 +129,16 @@ export const steps: Illustration[] = [
   () => ({
     objects: [
       createHull(),
-      markNew(createMast()),
+      markNew(createUntrimmedMast()),
       createArrow([
-        [0.8, 7.2, -0.8],
-        [0.8, 4.4, -0.8],
+        [0.8, 6, -0.8],
+        [0.8, 3.8, -0.8],
       ]),
+      createCutLine([
+        [-0.5, MAST_TOP, 0.8],
+        [0.8, MAST_TOP, -0.5],
+      ]),
+      createBadge([-1.1, MAST_TOP, 1.4], 'scissors'),
     ],
     viewpoint: VIEWPOINT,
   }),

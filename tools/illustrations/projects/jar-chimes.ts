@@ -61,17 +61,14 @@ function createPour({ x }: Chime): Object3D {
   );
 }
 
-/** Creates a pen whose blunt end touches the left jar, with `attachments` in its frame. */
-function createMallet(...attachments: Object3D[]): Object3D {
+/** Creates a hand with a pen whose blunt end touches the left jar. */
+function createHeldMallet(): Object3D {
   const pen = translateObject(createPen({ color: palette.red }), [PEN.length / 2, -PEN.radius, 0]);
-  return placeObject(createGroup(pen, ...attachments), {
+  const hand = createHand([PEN.length - 3, 0, 0.3], { wristDirection: [1, -0.75, 0] });
+  return placeObject(createGroup(pen, hand), {
     position: [HIGH_NOTE.x + JAR.radius, 8.8, 0],
     rotation: [0, 0, 42],
   });
-}
-
-function createHeldMallet(): Object3D {
-  return createMallet(createHand([PEN.length - 3, 0, 0.3], { wristDirection: [1, -0.75, 0] }));
 }
 
 function createMusicNote(position: Point, color: string): Object3D {
@@ -102,10 +99,10 @@ function createMusicNote(position: Point, color: string): Object3D {
 export const cover: Illustration = () => ({
   objects: [
     ...CHIMES.map(createFilledChime),
-    createMallet(),
+    createHeldMallet(),
     createMusicNote([-9, 14, 0], palette.orange),
     createMusicNote([-4.5, 15.5, 0], palette.pink),
-    createMusicNote([10, 13.5, 0], palette.purple),
+    createMusicNote([12.5, 6, 0], palette.purple),
   ],
   viewpoint: VIEWPOINT,
 });

@@ -28,9 +28,8 @@ import { createSqueezedBottle } from './shared/squeezed-bottle';
 import { createTable } from './shared/table';
 
 // Parts are built upright along Y, and each scene tilts them.
-const TUBE_PAPER = { color: palette.purple };
+const TUBE_PAPER = { color: palette.water };
 const ROCKET_PAPER = { color: palette.red };
-const FIN_PAPER = { color: palette.water };
 const LAUNCH_TUBE = { radius: 1.1, length: 15, bottom: BOTTLE.height - 2 };
 const ROCKET = { radius: 1.28, roundLength: 9, length: 13 };
 const FIN_SIZE = 4;
@@ -110,7 +109,7 @@ function createFins(): Object3D[] {
         [radius + FIN_SIZE, 0],
         [radius, -FIN_SIZE],
       ],
-      FIN_PAPER,
+      TUBE_PAPER,
     );
     const tape = createBlock([1.1, 1.6, 0.16], [radius + 0.5, 0.5, 0.02], palette.tape, 0.03);
     return placeObject(createGroup(placeObject(fin, { rotation: [90, 0, 0] }), tape), {
@@ -137,7 +136,7 @@ function createFinSquare(x: number): Object3D {
   const half = FIN_SIZE / 2;
   return translateObject(
     createGroup(
-      createRectangularSheet(FIN_SIZE, FIN_SIZE, FIN_PAPER),
+      createRectangularSheet(FIN_SIZE, FIN_SIZE, TUBE_PAPER),
       createCutLine([
         [-half, 0.06, half],
         [half, 0.06, -half],

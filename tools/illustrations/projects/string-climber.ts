@@ -23,6 +23,7 @@ import {
   palette,
   placeObject,
   sheetStocks,
+  skinTones,
   viewpoints,
 } from '../kit';
 import type { Illustration, IllustrationScene, Point, Point2 } from '../kit';
@@ -31,22 +32,22 @@ import {
   createStraw,
   lightenColor,
   mirrorObject,
+  PEN,
   STRAW,
   translateObject,
 } from '../parts';
-import { createDoor, createDoorHandle } from './shared/door';
 
-// The bug is built flat with its head toward -Z. Scenes at the door turn -Z to point up.
+// The bug is built flat with its head toward -Z. Hanging scenes turn -Z to point up.
 const CARD = { stock: 'card', color: palette.red } as const;
 const CARD_TOP = sheetStocks.card.thickness;
 const STRING_STYLE = { color: palette.blue, radius: 0.12 };
+const PEN_COLOR = palette.green;
 const STRING_Y = CARD_TOP + STRAW.radius;
-const GUIDE = { length: 3, angle: 19.5, topX: 1, topZ: -3, bottomX: 2, bottomZ: -0.2 };
+const GUIDE = { length: 4, angle: 22, topX: 1, topZ: -3.2, bottomX: 2.5, bottomZ: 0.5 };
 const SIDES = [-1, 1];
-/** Distance from the handle to the grips. It is below the real 75 cm, so that the bug stays legible. */
+/** Distance from the pen to the grips. It is below the real 60 cm, so that the bug stays legible. */
 const DROP_LENGTH = 25;
 const FLAT_VIEWPOINT: Point = [0.1, 1.8, 1];
-const DOOR_VIEW = { viewpoint: [-0.3, 0.2, 1], hasGroundShadow: false } as const;
 
 function createOvalPoints(startAngle = 0, endAngle = 352.5): Point2[] {
   return createArcPoints(1, startAngle, endAngle).map(([x, z]) => [4 * x, 5 * z]);
@@ -114,51 +115,62 @@ function createGrip(center: Point): Object3D {
   return translateObject(createRoundedBox([2.4, 0.36, 1.9], palette.tape), center);
 }
 
-/** Creates the bug at `bugZ` on a taut string that runs over the handle to both `grips`. */
+/** Creates the bug at `bugZ` on a taut string that runs over the pen to both `grips`. */
 function createHangingBug(bugZ: number, grips: readonly Point[]): Object3D {
+  const loopRadius = PEN.radius + 0.2;
   const strings = grips.map((grip) => {
     const side = Math.sign(grip[0]);
-    const path: Point2[] = [
-      [0, -0.95],
-      [side * 0.7, -0.65],
-      [side * 0.95, 0],
-      [side * GUIDE.topX, bugZ + GUIDE.topZ],
-      [side * GUIDE.bottomX, bugZ + GUIDE.bottomZ],
+    const path: Point[] = [
+      [0, 0, -loopRadius],
+      [side * 0.15, side * 0.7 * loopRadius, -0.7 * loopRadius],
+      [side * 0.3, side * loopRadius, 0],
+      [side * GUIDE.topX, -0.3, bugZ + GUIDE.topZ],
+      [side * GUIDE.bottomX, -0.3, bugZ + GUIDE.bottomZ],
+      grip,
     ];
-    return createCord([...convertToPoints(path, 0), grip], {
-      ...STRING_STYLE,
-      radius: 0.15,
-      tension: 0,
-    });
+    return createCord(path, { ...STRING_STYLE, radius: 0.15, tension: 0 });
   });
   return createGroup(
+    translateObject(createPen({ color: PEN_COLOR }), [0, -PEN.radius, 0]),
     ...strings,
     ...grips.map(createGrip),
     translateObject(createBug(), [0, STRAW.radius, bugZ]),
   );
 }
 
-function createUprightScene(...objects: Object3D[]): IllustrationScene {
-  return {
-    objects: [placeObject(createGroup(...objects), { rotation: [90, 0, 0] })],
-    ...DOOR_VIEW,
-  };
+/** Creates a hand that reaches `position` from the nearer side of the picture. */
+function createSideHand(position: Point, color: string): Object3D {
+  const side = Math.sign(position[0]);
+  return createHand(position, { wristDirection: [side, 0, 0.3], facing: [0, side, 0], color });
 }
 
-function createDoorScene(...objects: Object3D[]): IllustrationScene {
+function createHelperHands(): Object3D[] {
+  return SIDES.map((side) => createSideHand([side * 5.5, 0, 0], skinTones.dark));
+}
+
+function createUprightScene(...objects: Object3D[]): IllustrationScene {
   return {
-    ...createUprightScene(createDoor(), ...objects),
-    closeUp: { center: [5, -14.5, 0], radius: 18 },
+    objects: [
+      placeObject(createGroup(...createHelperHands(), ...objects), { rotation: [90, 0, 0] }),
+    ],
+    viewpoint: [-0.15, 0.15, 1],
+    hasGroundShadow: false,
   };
 }
 
 export const cover: Illustration = () =>
   createUprightScene(
-    createDoorHandle(),
-    createHangingBug(8.5, [
-      [-7, 0, 16],
-      [7, 0, 14.5],
+    createHangingBug(9, [
+      [-7, 0, 16.5],
+      [7, 0, 15],
     ]),
+    createArrow(
+      [
+        [6.5, 0, 11],
+        [6.5, 0, 5.5],
+      ],
+      { color: palette.green },
+    ),
   );
 
 export const steps: Illustration[] = [
@@ -175,7 +187,7 @@ export const steps: Illustration[] = [
   () => ({
     objects: [
       createBug(),
-      placeObject(createPen(), { position: [7, 0, 0], rotation: [0, -105, 0] }),
+      placeObject(createPen({ color: PEN_COLOR }), { position: [7, 0, 0], rotation: [0, -105, 0] }),
     ],
     viewpoint: FLAT_VIEWPOINT,
   }),
@@ -187,16 +199,16 @@ export const steps: Illustration[] = [
           [x + GUIDE.length, 0.8, -0.9],
           [x + GUIDE.length, 0.8, 1.4],
         ]),
-        createDimension([x, 0, -1.6], [x + GUIDE.length, 0, -1.6], '3 cm', {
+        createDimension([x, 0, -1.6], [x + GUIDE.length, 0, -1.6], '4 cm', {
           labelOffsetPx: [index === 0 ? -35 : 35, -85],
         }),
       ]),
-      createBadge([8.4, 0, -1.8], 'scissors'),
+      createBadge([10.4, 0, -1.8], 'scissors'),
       createCord(
         createRange(0, STRAW.length, 61).map((x) => [x, 0.1, 5 + 1.6 * Math.sin(2 * x)]),
         STRING_STYLE,
       ),
-      createDimension([0, 0, 8.2], [STRAW.length, 0, 8.2], '150 cm'),
+      createDimension([0, 0, 8.2], [STRAW.length, 0, 8.2], '120 cm'),
     ],
     viewpoint: viewpoints.top,
   }),
@@ -204,10 +216,10 @@ export const steps: Illustration[] = [
     objects: [
       createCard(),
       markNew(...createGuides()),
-      createDimension([-GUIDE.topX, STRING_Y, -3.7], [GUIDE.topX, STRING_Y, -3.7], '2 cm', {
+      createDimension([-GUIDE.topX, STRING_Y, -3.9], [GUIDE.topX, STRING_Y, -3.9], '2 cm', {
         labelOffsetPx: [0, -85],
       }),
-      createDimension([-GUIDE.bottomX, STRING_Y, 0.8], [GUIDE.bottomX, STRING_Y, 0.8], '4 cm', {
+      createDimension([-GUIDE.bottomX, STRING_Y, 1.4], [GUIDE.bottomX, STRING_Y, 1.4], '5 cm', {
         labelOffsetPx: [0, 85],
       }),
     ],
@@ -237,10 +249,10 @@ export const steps: Illustration[] = [
     viewpoint: FLAT_VIEWPOINT,
   }),
   () =>
-    createDoorScene(
+    createUprightScene(
       createHangingBug(
         DROP_LENGTH - 7,
-        SIDES.map((side) => [side * 2.4, 0, DROP_LENGTH]),
+        SIDES.map((side) => [side * 2.8, 0, DROP_LENGTH]),
       ),
       createArrow([
         [7, 0, 14],
@@ -252,7 +264,7 @@ export const steps: Illustration[] = [
       [-8, 0, DROP_LENGTH],
       [8, 0, DROP_LENGTH - 4],
     ];
-    return createDoorScene(
+    return createUprightScene(
       createHangingBug(12, grips),
       createArrow(
         [
@@ -262,11 +274,10 @@ export const steps: Illustration[] = [
         { color: palette.green },
       ),
       ...grips.flatMap((grip) => [
-        createHand(grip, {
-          wristDirection: [Math.sign(grip[0]), 0, 0.3],
-          facing: [0, Math.sign(grip[0]), 0],
+        createSideHand(grip, skinTones.medium),
+        createArrow([addPoints(grip, [0, 0, 2.6]), addPoints(grip, [0, 0, 8.5])], {
+          isDoubleEnded: true,
         }),
-        createArrow([addPoints(grip, [0, 0, 2.6]), addPoints(grip, [0, 0, 7.5])]),
       ]),
     );
   },

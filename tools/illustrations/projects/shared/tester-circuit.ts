@@ -31,7 +31,8 @@ import {
 export const TESTER_BOARD = { length: 18, width: 12, thickness: sheetStocks.cardboard.thickness };
 export const BULB_STRIP = { length: 7, width: 3 };
 export const COIL_CENTER: Point = [-3.8, 0.5, -1.2];
-export const TEST_GAP_Z = 4.2;
+/** The two bare ends run along X, from `-halfLength` to `halfLength`. */
+export const TEST_GAP = { halfLength: 1.5, backZ: 3.8, frontZ: 4.9 };
 
 const GLOW_COLOR = '#FFF45C';
 const WIRE_RADIUS = 0.15;
@@ -46,6 +47,13 @@ export function createBareWire(points: readonly Point[]): Object3D {
 
 export function createCoveredWire(points: readonly Point[], color: string): Object3D {
   return createTube(points, WIRE_RADIUS, createGloss(color));
+}
+
+function createGapContact(z: number): Object3D {
+  return createBareWire([
+    [-TEST_GAP.halfLength, WIRE_Y, z],
+    [TEST_GAP.halfLength, WIRE_Y, z],
+  ]);
 }
 
 function createGlow(): Object3D {
@@ -87,7 +95,7 @@ export function createMountedBulb(isLit = false): Object3D {
   return translateObject(createGroup(createBulbStrip(isLit), mirrorObject(tape, 'x')), COIL_CENTER);
 }
 
-/** Creates the wire from the coil under the bulb to the left side of the test gap. */
+/** Creates the wire from the coil under the bulb to the back of the test gap. */
 export function createCoilWire(): Object3D {
   const [coilX] = COIL_CENTER;
   const spiral = createRange(0, 1, 37).map((ratio) => {
@@ -98,19 +106,16 @@ export function createCoilWire(): Object3D {
     [coilX, -0.3],
     [coilX, 0.6],
     [coilX, 1.7],
-    [-4.6, 2.5],
-    [-7, 2.7],
-    [-7.2, 4],
-    [-5.6, TEST_GAP_Z],
-    [-3.2, TEST_GAP_Z],
+    [-4.6, 2.2],
+    [-7, 2.3],
+    [-7.2, 3.6],
+    [-5.6, TEST_GAP.backZ],
+    [-TEST_GAP.halfLength, TEST_GAP.backZ],
   ];
   return createGroup(
     createBareWire(spiral),
     createCoveredWire(convertToPoints(path, WIRE_Y), palette.blue),
-    createBareWire([
-      [-3.2, WIRE_Y, TEST_GAP_Z],
-      [-0.5, WIRE_Y, TEST_GAP_Z],
-    ]),
+    createGapContact(TEST_GAP.backZ),
     createTapeBridge(WIRE_RADIUS + 0.02, { position: [coilX, BOARD_TOP, 1.1], width: 1.1 }),
   );
 }
@@ -118,10 +123,10 @@ export function createCoilWire(): Object3D {
 /** Creates the wire from the bulb's threaded side to the splice. */
 export function createSideWire(): Object3D {
   const wrap = createHelixPoints(
-    addPoints(COIL_CENTER, [0, 0.7, 0]),
+    addPoints(COIL_CENTER, [0, 0.9, 0]),
     addPoints(COIL_CENTER, [0, 1.15, 0]),
     0.66,
-    2,
+    1.25,
   );
   const bareStart = addPoints(SPLICE, [-0.7, 0, 0]);
   return createGroup(
@@ -140,15 +145,15 @@ export function createSideWire(): Object3D {
   );
 }
 
-/** Creates the holder, with its red lead spliced and its black lead at the right of the test gap. */
+/** Creates the holder, with its red lead spliced and its black lead at the front of the test gap. */
 export function createWiredHolder(hasCells: boolean): Object3D {
   const blackPath: Point2[] = [
     [1.9, -2],
     [3, 0.6],
     [6.8, 1.6],
-    [7.3, 3.7],
-    [5.6, TEST_GAP_Z],
-    [3.2, TEST_GAP_Z],
+    [7.3, 4.2],
+    [5.6, TEST_GAP.frontZ],
+    [TEST_GAP.halfLength, TEST_GAP.frontZ],
   ];
   return createGroup(
     placeObject(createBatteryHolder({ hasCells }), {
@@ -169,20 +174,16 @@ export function createWiredHolder(hasCells: boolean): Object3D {
     ),
     createTapeWrap(SPLICE, 'x', 0.22, 2),
     createCoveredWire([[2.6, 1, -2.85], ...convertToPoints(blackPath, WIRE_Y)], palette.ink),
-    createBareWire([
-      [3.2, WIRE_Y, TEST_GAP_Z],
-      [0.5, WIRE_Y, TEST_GAP_Z],
-    ]),
+    createGapContact(TEST_GAP.frontZ),
   );
 }
 
 export function createGapTapes(): Object3D[] {
-  return [-4.4, 4.4].map((x) =>
-    createTapeBridge(WIRE_RADIUS + 0.02, {
-      position: [x, BOARD_TOP, TEST_GAP_Z],
-      rotation: [0, 90, 0],
-      length: 2.4,
-      width: 1.5,
-    }),
+  const positions: Point[] = [
+    [-3.4, BOARD_TOP, TEST_GAP.backZ],
+    [3.4, BOARD_TOP, TEST_GAP.frontZ],
+  ];
+  return positions.map((position) =>
+    createTapeBridge(WIRE_RADIUS + 0.02, { position, rotation: [0, 90, 0], length: 2, width: 1.5 }),
   );
 }
