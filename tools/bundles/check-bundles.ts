@@ -1,14 +1,10 @@
-import path from 'node:path';
 import { findDevelopmentSources } from './development-sources';
-import { exportBundles } from './export-bundles';
+import { exportBundle, PLATFORMS, RELEASE_ENTRY } from './export-bundle';
 
-const RELEASE_ENTRY = '/apps/mobile/index.tsx';
-
-const bundles = exportBundles(path.join(import.meta.dirname, '../../apps/mobile'));
-
-for (const { platform, byteCount, sources } of bundles) {
-  if (!sources.includes(RELEASE_ENTRY)) {
-    throw new Error(`The ${platform} source map does not list ${RELEASE_ENTRY}`);
+for (const platform of PLATFORMS) {
+  const { byteCount, sources } = await exportBundle(RELEASE_ENTRY, platform);
+  if (!sources.includes('/apps/mobile/index.tsx')) {
+    throw new Error(`The ${platform} source map does not list /apps/mobile/index.tsx`);
   }
   const developmentSources = findDevelopmentSources(sources);
   if (developmentSources.length > 0) {
