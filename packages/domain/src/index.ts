@@ -3,6 +3,7 @@ export * from './catalog';
 export * from './entities';
 export * from './matching';
 export * from './materials';
+export { memoizeByIdentity } from './memoize';
 export * from './plans';
 export * from './rescue';
 export * from './safety';

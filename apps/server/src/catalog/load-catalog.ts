@@ -21,7 +21,7 @@ export const BUNDLED_CATALOG_DIRECTORY = fileURLToPath(new URL('../../catalog', 
 export interface CatalogEntry {
   catalogProject: CatalogProject;
   content: ProjectContent;
-  summary: ProjectSummary;
+  summary: ProjectSummary & { id: string };
 }
 
 export interface Catalog {
@@ -62,7 +62,8 @@ async function readToyTemplates(directory: string): Promise<Record<ToyType, ToyT
 
 function createEntry(catalogProject: CatalogProject): CatalogEntry {
   const content = deriveProjectContent(catalogProject);
-  return { catalogProject, content, summary: projectSummarySchema.parse(content) };
+  const summary = { id: catalogProject.id, ...projectSummarySchema.parse(content) };
+  return { catalogProject, content, summary };
 }
 
 export async function loadCatalog(catalogDirectory: string): Promise<Catalog> {

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@kids-stem/domain';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { ApiError } from '../http/api-error';
@@ -25,17 +26,6 @@ export function createDatabase(databaseUrl: string): Database {
 
 export function closeDatabase(database: Database): Promise<void> {
   return database.$client.end();
-}
-
-function memoizeByIdentity<Key extends object, Value>(
-  createValue: (key: Key) => Value,
-): (key: Key) => Value {
-  const values = new WeakMap<Key, Value>();
-  return (key) => {
-    const value = values.get(key) ?? createValue(key);
-    values.set(key, value);
-    return value;
-  };
 }
 
 /** Returns a getter that builds a prepared statement once for each Queryable. */

@@ -11,6 +11,7 @@ import type { AppConfig } from '../config';
 import { ApiError } from './api-error';
 import { handleError } from './handle-error';
 import { serializeError, serializeRequest } from './log-serializers';
+import { RequestLogController } from './request-log-controller';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 
@@ -37,6 +38,7 @@ export function createServer(
     // Serve the requests that arrive during shutdown: Fastify's own 503 body has no error code.
     return503OnClosing: false,
     frameworkErrors: handleError,
+    logController: new RequestLogController(),
     logger: {
       level: config.logLevel,
       stream: config.logStream,
@@ -44,7 +46,11 @@ export function createServer(
     },
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler(validatorCompiler);
+  // Many clients send Content-Type with every request, and Fastify refuses an empty JSON body.
+  app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
+  app.setValidatorCompiler<z.ZodType>((route) =>
+    validatorCompiler({ ...route, schema: z.compile(route.schema) }),
+  );
   // Response schemas type the handlers and generate the OpenAPI document. Their data was validated
   // on input, so only the test app parses responses again.
   app.setSerializerCompiler(() => (payload) => JSON.stringify(payload));

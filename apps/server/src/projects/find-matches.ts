@@ -35,10 +35,11 @@ export async function findMatches(
   return {
     items: items.map(({ name }) => ({ name, materialId: resolveMaterial(name)?.id ?? null })),
     totalCount,
-    projects: matches.map(({ catalogProject: { id }, ...match }) => ({
-      id,
+    projects: matches.map(({ catalogProject: { id }, coverage, materials, isCompleted }) => ({
+      coverage,
+      materials,
+      isCompleted,
       ...getCatalogEntry(catalog, id).summary,
-      ...match,
     })),
     suggestedMaterial,
   };

@@ -17,6 +17,7 @@ import { listInventoryParts } from '../sync/part-repository';
 import { findMatches } from './find-matches';
 import { formatGuide } from './format-guide';
 import { saveProject } from './save-project';
+import { serializeMatches } from './serialize-matches';
 
 export function registerProjectRoutes(app: App, dependencies: AppDependencies): void {
   const { database, catalog } = dependencies;
@@ -25,6 +26,7 @@ export function registerProjectRoutes(app: App, dependencies: AppDependencies): 
     '/v1/match-projects',
     {
       bodyLimit: BULK_BODY_LIMIT_BYTES,
+      serializerCompiler: () => (response) => serializeMatches(catalog, response),
       schema: {
         summary: 'List the catalog projects that fit the confirmed items and the Parts Box',
         body: matchProjectsRequestSchema,

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { expect, vi } from 'vitest';
+import { DEFAULT_CONFIG } from '../../src/config';
 import { test as serverTest } from '../support/fixtures';
 import { generateEmail, receiveCode, requestCode, verifyCode } from '../support/sign-in-requests';
 import { signInUser } from '../support/test-user';
@@ -9,6 +10,22 @@ const test = serverTest.extend('loggingServer', async ({ startServer }) => {
   const logStream = { write: (line: string) => lines.push(line) };
   const server = await startServer({ config: { logLevel: 'debug', logStream } });
   return { ...server, readLog: () => lines.join('') };
+});
+
+test('a request is logged in one line at the default level', async ({ startServer }) => {
+  const entries: object[] = [];
+  const logStream = { write: (line: string) => entries.push(JSON.parse(line)) };
+  const { app } = await startServer({ config: { logLevel: DEFAULT_CONFIG.logLevel, logStream } });
+
+  await app.inject('/v1/profile');
+
+  expect(entries).toMatchObject([
+    {
+      req: { method: 'GET', route: '/v1/profile' },
+      res: { statusCode: 401 },
+      responseTime: expect.any(Number),
+    },
+  ]);
 });
 
 test('a sign-in logs no address, code or token', async ({ loggingServer }) => {

@@ -9,12 +9,18 @@ const MAX_TIMESTAMP_MS = Date.parse('9999-12-31T23:59:59.999Z');
 // PostgreSQL cannot store U+0000 or an unpaired surrogate in text or jsonb.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 
+function fitsLength(text: string, maxCodePointCount: number): boolean {
+  // A code point takes one or two UTF-16 code units, so only the lengths between need a count.
+  if (text.length <= maxCodePointCount) return true;
+  return text.length <= 2 * maxCodePointCount && [...text].length <= maxCodePointCount;
+}
+
 /** Returns a schema for storable text of at most `maxLength` code points. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .refine((text) => [...text].length <= maxLength, `must have at most ${maxLength} characters`)
+    .refine((text) => fitsLength(text, maxLength), `must have at most ${maxLength} characters`)
     .refine(
       (text) => !UNSTORABLE_CHARACTER.test(text),
       'must not contain U+0000 or an unpaired surrogate',

@@ -1,54 +1,49 @@
-import type { Requirement } from '../catalog/catalog-project';
-import { isBulkMaterial } from '../materials/materials';
 import type { Inventory } from './inventory';
+import type { AcceptedMaterial, PreparedRequirement } from './prepare-requirements';
 
-/** Returns the requirement's own material, then its substitutes, in order of preference. */
-export function listAcceptedMaterialIds({ materialId, substitutes }: Requirement): string[] {
-  return [materialId, ...substitutes.map((substitute) => substitute.materialId)];
-}
-
-function getCapacity(inventory: Inventory, materialId: string): number {
+/** Returns the number of units that requirements can take from `inventory`. */
+export function getCapacity(
+  inventory: Inventory,
+  { materialId, isBulk }: AcceptedMaterial,
+): number {
   const quantity = inventory.get(materialId) ?? 0;
-  return quantity > 0 && isBulkMaterial(materialId) ? Infinity : quantity;
+  return quantity > 0 && isBulk ? Infinity : quantity;
 }
 
 /** Returns true when `inventory` fills `requirement` if no other requirement competes with it. */
-export function canFillAlone(requirement: Requirement, inventory: Inventory): boolean {
-  let capacity = getCapacity(inventory, requirement.materialId);
-  for (const { materialId } of requirement.substitutes) {
-    if (capacity >= requirement.quantity) break;
-    capacity += getCapacity(inventory, materialId);
-  }
+export function canFillAlone(requirement: PreparedRequirement, inventory: Inventory): boolean {
+  let capacity = 0;
+  for (const material of requirement.acceptedMaterials)
+    capacity += getCapacity(inventory, material);
   return capacity >= requirement.quantity;
 }
 
-export function acceptsMaterial(requirement: Requirement, materialId: string): boolean {
+export function canFillAll(
+  requirements: readonly PreparedRequirement[],
+  inventory: Inventory,
+): boolean {
   return (
-    requirement.materialId === materialId ||
-    requirement.substitutes.some((substitute) => substitute.materialId === materialId)
+    requirements.every((requirement) => canFillAlone(requirement, inventory)) &&
+    new Assignment(inventory).fillRequirements(requirements)
   );
 }
 
 /** A bipartite matching of inventory units to requirements, grown by augmenting paths. */
 export class Assignment {
-  private readonly inventory: Inventory;
   /** Maps a material id to the requirement that holds each of its assigned units. */
-  private readonly holdersByMaterialId = new Map<string, Requirement[]>();
+  private readonly holdersByMaterialId = new Map<string, PreparedRequirement[]>();
 
-  constructor(inventory: Inventory) {
-    this.inventory = inventory;
-  }
+  constructor(private readonly inventory: Inventory) {}
 
   /**
    * Assigns as many units as possible to `requirements`, own materials before substitutes, and
    * returns true when all are full. A requirement from an earlier call keeps its unit count.
    */
-  fillRequirements(requirements: readonly Requirement[]): boolean {
+  fillRequirements(requirements: readonly PreparedRequirement[]): boolean {
     const shortfalls = requirements.map((requirement) => {
+      const [ownMaterial] = requirement.acceptedMaterials;
       let missingCount = requirement.quantity;
-      while (missingCount > 0 && this.assignFreeUnit(requirement, requirement.materialId)) {
-        missingCount -= 1;
-      }
+      while (missingCount > 0 && this.assignFreeUnit(requirement, ownMaterial)) missingCount -= 1;
       return { requirement, missingCount };
     });
     for (const shortfall of shortfalls) {
@@ -59,29 +54,31 @@ export class Assignment {
     return shortfalls.every(({ missingCount }) => missingCount === 0);
   }
 
-  countUnits(requirement: Requirement, materialId: string): number {
+  countUnits(requirement: PreparedRequirement, materialId: string): number {
     return this.getHolders(materialId).filter((holder) => holder === requirement).length;
   }
 
-  private getHolders(materialId: string): Requirement[] {
+  private getHolders(materialId: string): PreparedRequirement[] {
     return this.holdersByMaterialId.get(materialId) ?? [];
   }
 
-  private assignFreeUnit(requirement: Requirement, materialId: string): boolean {
-    const holders = this.getHolders(materialId);
-    if (holders.length >= getCapacity(this.inventory, materialId)) return false;
+  private assignFreeUnit(requirement: PreparedRequirement, material: AcceptedMaterial): boolean {
+    const holders = this.getHolders(material.materialId);
+    if (holders.length >= getCapacity(this.inventory, material)) return false;
     holders.push(requirement);
-    this.holdersByMaterialId.set(materialId, holders);
+    this.holdersByMaterialId.set(material.materialId, holders);
     return true;
   }
 
   /** Assigns a free unit, or else a unit whose holder can use another material instead. */
-  private assignUnit(requirement: Requirement, visited: Set<Requirement>): boolean {
+  private assignUnit(requirement: PreparedRequirement, visited: Set<PreparedRequirement>): boolean {
     visited.add(requirement);
-    const materialIds = listAcceptedMaterialIds(requirement);
-    if (materialIds.some((materialId) => this.assignFreeUnit(requirement, materialId))) return true;
+    const { acceptedMaterials } = requirement;
+    if (acceptedMaterials.some((material) => this.assignFreeUnit(requirement, material))) {
+      return true;
+    }
 
-    for (const materialId of materialIds) {
+    for (const { materialId } of acceptedMaterials) {
       const holders = this.getHolders(materialId);
       for (const holder of new Set(holders)) {
         if (!visited.has(holder) && this.assignUnit(holder, visited)) {

@@ -2,7 +2,6 @@ import type { MatchFilters, SuggestedMaterial } from '../api/projects';
 import type { CatalogProject } from '../catalog/catalog-project';
 import type { ProjectMaterial } from '../entities/project';
 import { allocateMaterials } from './allocate-materials';
-import { assessRequirements, type Assessment } from './assess-requirements';
 import type { Inventory } from './inventory';
 import { suggestMaterial } from './suggest-material';
 
@@ -19,6 +18,7 @@ export interface MatchOptions {
 
 export interface CatalogMatch {
   catalogProject: CatalogProject;
+  /** Owned requirements divided by all requirements. A partial quantity is not owned. */
   coverage: number;
   materials: ProjectMaterial[];
   isCompleted: boolean;
@@ -32,13 +32,9 @@ export interface MatchResult {
   suggestedMaterial: SuggestedMaterial | null;
 }
 
-interface Candidate extends Assessment, Omit<CatalogMatch, 'materials'> {
+interface Candidate extends CatalogMatch {
+  ownedCount: number;
   missingCount: number;
-}
-
-/** Returns owned requirements divided by all requirements. A partial quantity is not owned. */
-export function computeCoverage(materials: readonly ProjectMaterial[]): number {
-  return materials.filter((material) => material.owned).length / materials.length;
 }
 
 function passesFilters(project: CatalogProject, filters: MatchFilters): boolean {
@@ -72,27 +68,24 @@ export function matchProjects({
   const candidates = catalogProjects
     .filter((catalogProject) => passesFilters(catalogProject, filters ?? {}))
     .map((catalogProject): Candidate => {
-      const { id, requirements } = catalogProject;
-      const { ownedCount, completingMaterialIds } = assessRequirements(requirements, inventory);
+      const materials = allocateMaterials(catalogProject.requirements, inventory);
+      const ownedCount = materials.reduce((count, { owned }) => count + Number(owned), 0);
       return {
         catalogProject,
+        materials,
         ownedCount,
-        missingCount: requirements.length - ownedCount,
-        coverage: ownedCount / requirements.length,
-        completingMaterialIds,
-        isCompleted: completedIds.has(id),
+        missingCount: materials.length - ownedCount,
+        coverage: ownedCount / materials.length,
+        isCompleted: completedIds.has(catalogProject.id),
       };
     });
-  const rankedCandidates = candidates
+  const matches = candidates
     .filter(({ coverage }) => coverage >= MIN_COVERAGE)
     .sort(compareCandidates);
 
   return {
-    matches: rankedCandidates.slice(0, limit).map(({ catalogProject, isCompleted }) => {
-      const materials = allocateMaterials(catalogProject.requirements, inventory);
-      return { catalogProject, coverage: computeCoverage(materials), materials, isCompleted };
-    }),
-    totalCount: rankedCandidates.length,
-    suggestedMaterial: suggestMaterial(candidates),
+    matches: matches.slice(0, limit),
+    totalCount: matches.length,
+    suggestedMaterial: suggestMaterial(candidates, inventory),
   };
 }

@@ -1,6 +1,6 @@
 import type { Material } from './material';
 import { getMaterial, materials } from './materials';
-import { memoizeByText } from './memoize-by-text';
+import { memoizeByText } from '../memoize';
 import { CLAUSE_WORDS, CONTAINER_WORDS, NEUTRAL_WORDS, SUBSTANCES_BY_WORD } from './name-words';
 import { splitWords } from './normalize-text';
 import { createWordCorrector } from './spelling';

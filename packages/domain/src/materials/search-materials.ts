@@ -1,7 +1,7 @@
 import { materialsByFrequency } from './common-materials';
 import type { Material } from './material';
 import { findMaterial } from './materials';
-import { memoizeByText } from './memoize-by-text';
+import { memoizeByText } from '../memoize';
 import { normalizeText } from './normalize-text';
 import { extractLeadingQuantity, extractTrailingQuantity } from './extract-quantity';
 import { parseItemText } from './parse-item-text';

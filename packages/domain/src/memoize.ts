@@ -13,3 +13,17 @@ export function memoizeByText<Result extends object | string | null>(
     return result;
   };
 }
+
+/** Caches the result of `compute` for as long as its argument, which must be immutable, exists. */
+export function memoizeByIdentity<Key extends object, Result>(
+  compute: (key: Key) => Result,
+): (key: Key) => Result {
+  const cache = new WeakMap<Key, Result>();
+  return (key) => {
+    const cachedResult = cache.get(key);
+    if (cachedResult !== undefined) return cachedResult;
+    const result = compute(key);
+    cache.set(key, result);
+    return result;
+  };
+}
