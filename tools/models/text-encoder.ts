@@ -11,11 +11,13 @@ import { textModelFileNames } from './convert-models';
 const promptTemplates = [
   'a photo of a {}.',
   'a photo of a {} on a table.',
-  'a close-up photo of a {}.',
-  'a cropped photo of the {}.',
   'a blurry photo of a {}.',
   'a low resolution photo of the {}.',
   'a product photo of a {}.',
+  '{}',
+  'a bad photo of the {}.',
+  'a photo of the small {}.',
+  'a photo of a {}, a household item.',
 ];
 
 export class TextEncoder {

@@ -1,10 +1,8 @@
 import os from 'node:os';
 
-import type { Recognition } from '@kids-stem/domain';
-
 import { type ModelOptions, OnnxModels } from './onnx-models';
 import { readPhraseEmbeddings } from './phrases/phrase-embeddings';
-import { analyzePhoto } from './pipeline/analyze-photo';
+import { analyzePhoto, type PhotoAnalysis } from './pipeline/analyze-photo';
 import { MaterialClassifier } from './pipeline/material-classifier';
 
 export interface InferenceTask {
@@ -12,8 +10,7 @@ export interface InferenceTask {
   modelOptions: ModelOptions;
 }
 
-export interface InferenceResult {
-  recognition: Recognition;
+export interface InferenceResult extends PhotoAnalysis {
   /** The time spent inside the two models. */
   inferenceMs: number;
   peakResidentBytes: number;
@@ -29,9 +26,9 @@ let models: OnnxModels | undefined;
 export default async function runInference(task: InferenceTask): Promise<InferenceResult> {
   models ??= await OnnxModels.load(task.modelOptions);
   const previousInferenceMs = models.totalInferenceMs;
-  const recognition = await analyzePhoto(task.image, models, classifier);
+  const analysis = await analyzePhoto(task.image, models, classifier);
   return {
-    recognition,
+    ...analysis,
     inferenceMs: models.totalInferenceMs - previousInferenceMs,
     peakResidentBytes: process.resourceUsage().maxRSS * 1024,
   };

@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 
+import type { Recognition } from '@kids-stem/domain';
 import sharp from 'sharp';
 
 import type { InferenceResult, InferenceTask } from './inference-worker';
@@ -55,7 +56,7 @@ export class OnnxRecognizer implements Recognizer {
     return recognizer;
   }
 
-  async analyzeScan(image: Buffer, signal: AbortSignal): Promise<InferenceResult['recognition']> {
+  async analyzeScan(image: Buffer, signal: AbortSignal): Promise<Recognition> {
     const { recognition } = await this.measureScan(image, signal);
     return recognition;
   }

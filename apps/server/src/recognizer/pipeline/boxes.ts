@@ -10,6 +10,8 @@ export interface ScoredBox extends Box {
   score: number;
 }
 
+export const unitBox: Box = { left: 0, top: 0, right: 1, bottom: 1 };
+
 export function getWidth(box: Box): number {
   return Math.max(0, box.right - box.left);
 }
@@ -69,4 +71,14 @@ export function suppressOverlaps(boxes: ScoredBox[], maxOverlap: number): Scored
     }
   }
   return keptBoxes;
+}
+
+/** The fraction of the smaller box that lies inside the larger one. */
+export function computeOverlap(first: Box, second: Box): number {
+  return Math.max(computeContainment(first, second), computeContainment(second, first));
+}
+
+/** True when the boxes overlap too little to show the same object. */
+export function areSeparate(first: Box, second: Box): boolean {
+  return computeOverlap(first, second) < 0.3;
 }

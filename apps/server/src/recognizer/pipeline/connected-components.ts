@@ -4,9 +4,16 @@ export interface Component extends Box {
   pixelCount: number;
 }
 
-/** Finds the 8-connected groups of nonzero pixels in `mask`, a row-major image `width` wide. */
-export function findConnectedComponents(mask: Uint8Array, width: number): Component[] {
-  const unvisited = mask.slice();
+/** Finds the 8-connected groups above `threshold` in `values`, a row-major image `width` wide. */
+export function findConnectedComponents(
+  values: Float32Array,
+  width: number,
+  threshold: number,
+): Component[] {
+  const unvisited = new Uint8Array(values.length);
+  for (let index = 0; index < values.length; index++) {
+    if ((values[index] ?? 0) > threshold) unvisited[index] = 1;
+  }
   const components: Component[] = [];
   for (let index = 0; index < unvisited.length; index++) {
     if (unvisited[index]) components.push(floodFill(unvisited, width, index));

@@ -1,44 +1,79 @@
-import { getArea, projectBox, type ScoredBox } from './boxes';
+import { type Box, computeIntersectionOverUnion, projectBox, type ScoredBox } from './boxes';
 import { findConnectedComponents } from './connected-components';
 import { openPhoto, type Photo, renderPhoto } from './photo';
 
-const analysisSize = 256;
-const backgroundSize = 48;
-const backgroundWindowSize = 21;
-const minColorDistance = 40;
-const minPixelCount = 20;
-const maxAreaFraction = 0.5;
-const foregroundScore = 0.35;
+const thumbnailSize = 320;
+const backgroundSize = 32;
+const backgroundWindowSize = 15;
 
-/** Finds connected regions whose color differs from the surface around them. */
+/** Euclidean RGB distances from the background, in ascending order. */
+const distanceThresholds = [14, 22, 35, 56, 90];
+const minPixelCount = 30;
+const minStableOverlap = 0.8;
+
+/** On the localizer's scale: a confident localizer box takes precedence. */
+const foregroundScore = 0.45;
+
+/**
+ * Finds regions whose color differs from the surface around them, such as thin or flat objects that
+ * the localizer misses. An object keeps nearly the same box at two consecutive thresholds; surface
+ * texture, shadows and reflections do not. Returns boxes in pixels.
+ */
 export async function findForeground(photo: Photo): Promise<ScoredBox[]> {
   const thumbnail = await renderPhoto(
-    openPhoto(photo).resize(analysisSize, analysisSize, { fit: 'inside' }),
+    openPhoto(photo).resize(thumbnailSize, thumbnailSize, { fit: 'inside' }),
   );
-  const { width, height } = thumbnail;
-  const median = await renderPhoto(
-    openPhoto(thumbnail)
-      .resize(backgroundSize, backgroundSize, { fit: 'fill' })
-      .median(backgroundWindowSize),
+  const distances = computeColorDistances(thumbnail, await estimateBackground(thumbnail));
+  const boxesByThreshold = distanceThresholds.map((threshold) =>
+    findInteriorBoxes(thumbnail, distances, threshold),
   );
-  const background = await renderPhoto(openPhoto(median).resize(width, height, { fit: 'fill' }));
-  const getDifference = (index: number): number =>
-    (thumbnail.pixels[index] ?? 0) - (background.pixels[index] ?? 0);
-  const mask = new Uint8Array(width * height).map((_, index) =>
-    Number(
-      Math.hypot(
-        getDifference(index * 3),
-        getDifference(index * 3 + 1),
-        getDifference(index * 3 + 2),
-      ) > minColorDistance,
+  const stableBoxes = boxesByThreshold.flatMap((boxes, thresholdIndex) =>
+    boxes.filter((box) =>
+      boxesByThreshold[thresholdIndex + 1]?.some(
+        (nextBox) => computeIntersectionOverUnion(box, nextBox) >= minStableOverlap,
+      ),
     ),
   );
-  const pixelFrame = { left: 0, top: 0, right: photo.width / width, bottom: photo.height / height };
-  return findConnectedComponents(mask, width)
-    .filter(
-      (component) =>
-        component.pixelCount >= minPixelCount &&
-        getArea(component) <= maxAreaFraction * mask.length,
-    )
-    .map((component) => ({ ...projectBox(component, pixelFrame), score: foregroundScore }));
+
+  const thumbnailPixel = {
+    left: 0,
+    top: 0,
+    right: photo.width / thumbnail.width,
+    bottom: photo.height / thumbnail.height,
+  };
+  return stableBoxes.map((box) => ({ ...projectBox(box, thumbnailPixel), score: foregroundScore }));
+}
+
+/** A median filter removes the objects and keeps the surface with its lighting gradient. */
+async function estimateBackground(photo: Photo): Promise<Photo> {
+  // Separate pipelines, because sharp applies one resize per pipeline.
+  const reduced = await renderPhoto(
+    openPhoto(photo).resize(backgroundSize, backgroundSize, { fit: 'fill' }),
+  );
+  const filtered = await renderPhoto(openPhoto(reduced).median(backgroundWindowSize));
+  return renderPhoto(openPhoto(filtered).resize(photo.width, photo.height, { fit: 'fill' }));
+}
+
+function computeColorDistances(photo: Photo, background: Photo): Float32Array {
+  const distances = new Float32Array(photo.width * photo.height);
+  for (let pixelIndex = 0; pixelIndex < distances.length; pixelIndex++) {
+    let squaredDistance = 0;
+    for (let index = pixelIndex * 3; index < (pixelIndex + 1) * 3; index++) {
+      squaredDistance += ((photo.pixels[index] ?? 0) - (background.pixels[index] ?? 0)) ** 2;
+    }
+    distances[pixelIndex] = Math.sqrt(squaredDistance);
+  }
+  return distances;
+}
+
+/** A component that touches the photo's edge is usually the surroundings, so it is left out. */
+function findInteriorBoxes(photo: Photo, distances: Float32Array, threshold: number): Box[] {
+  return findConnectedComponents(distances, photo.width, threshold).filter(
+    ({ left, top, right, bottom, pixelCount }) =>
+      pixelCount >= minPixelCount &&
+      left > 0 &&
+      top > 0 &&
+      right < photo.width &&
+      bottom < photo.height,
+  );
 }

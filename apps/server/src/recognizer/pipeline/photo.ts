@@ -42,3 +42,14 @@ export async function renderPhoto(pipeline: Sharp): Promise<Photo> {
   const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
   return { pixels: data, width: info.width, height: info.height };
 }
+
+/** Copies the pixels of the square whose top-left pixel is at column `left` and row `top`. */
+export function copySquare(photo: Photo, left: number, top: number, size: number): Uint8Array {
+  const rowLength = size * 3;
+  const pixels = new Uint8Array(size * rowLength);
+  for (let row = 0; row < size; row++) {
+    const start = ((top + row) * photo.width + left) * 3;
+    pixels.set(photo.pixels.subarray(start, start + rowLength), row * rowLength);
+  }
+  return pixels;
+}

@@ -1,0 +1,45 @@
+import { type Box, expandBox, getHeight, getWidth, intersectBoxes, type ScoredBox } from './boxes';
+import { getPhotoBox, openPhoto, type Photo, renderPhoto } from './photo';
+import { encoderInputSize, type VisionModels } from './vision-models';
+
+/** A fraction of the box's size. With more context, a crop takes the class of its neighbors. */
+const cropMargin = 0.1;
+
+/** A larger batch needs more memory and is no faster. */
+const batchSize = 8;
+
+export interface EmbeddedRegion {
+  box: ScoredBox;
+  embedding: Float32Array;
+}
+
+/** Returns one region per box, in the order of `boxes`. */
+export async function embedRegions(
+  photo: Photo,
+  boxes: ScoredBox[],
+  models: VisionModels,
+): Promise<EmbeddedRegion[]> {
+  const crops = await Promise.all(boxes.map((box) => cropRegion(photo, box)));
+  const embeddings: Float32Array[] = [];
+  for (let start = 0; start < crops.length; start += batchSize) {
+    const batch = crops.slice(start, start + batchSize).map(({ pixels }) => pixels);
+    embeddings.push(...(await models.embedImages(batch)));
+  }
+  return boxes.map((box, index) => {
+    const embedding = embeddings[index];
+    if (embedding === undefined) throw new Error(`The encoder returned no embedding ${index}`);
+    return { box, embedding };
+  });
+}
+
+function cropRegion(photo: Photo, box: Box): Promise<Photo> {
+  const frame = expandBox(box, getWidth(box) * cropMargin, getHeight(box) * cropMargin);
+  return renderPhoto(
+    openPhoto(photo, intersectBoxes(frame, getPhotoBox(photo))).resize({
+      width: encoderInputSize,
+      height: encoderInputSize,
+      fit: 'contain',
+      background: 'gray',
+    }),
+  );
+}

@@ -1,0 +1,31 @@
+import sharp from 'sharp';
+
+export const photoWidth = 1200;
+export const photoHeight = 900;
+
+export const paperClips = [
+  { x: 260, y: 260, angle: 30, color: '#c62828' },
+  { x: 880, y: 300, angle: -50, color: '#1565c0' },
+  { x: 560, y: 640, angle: 75, color: '#2e7d32' },
+];
+
+/** Returns a sharp pipeline, so that a test can darken or blur the photo before encoding it. */
+export function drawPhoto(svgContent = '', background = '#ddd6cb') {
+  return sharp(
+    Buffer.from(
+      `<svg width="${photoWidth}" height="${photoHeight}">
+        <rect width="100%" height="100%" fill="${background}"/>${svgContent}
+      </svg>`,
+    ),
+  ).jpeg();
+}
+
+export function drawPaperClips(background?: string) {
+  const wire = 'M-12 -40 V55 a14 14 0 0 0 28 0 V-75 a21 21 0 0 0 -42 0 V75 a28 28 0 0 0 56 0 V-45';
+  const paths = paperClips.map(
+    ({ x, y, angle, color }) =>
+      `<path d="${wire}" transform="translate(${x} ${y}) rotate(${angle})" fill="none"
+        stroke="${color}" stroke-width="7" stroke-linecap="round"/>`,
+  );
+  return drawPhoto(paths.join(''), background);
+}
