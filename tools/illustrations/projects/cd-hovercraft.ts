@@ -91,7 +91,7 @@ function createTwistedBalloon(): Object3D {
 }
 
 function createPinchingHand(): Object3D {
-  return createHand([0.7, NECK_HEIGHT + 1, 0], { wristDirection: [1, 0.05, 0], scale: 0.85 });
+  return createHand([0.6, NECK_HEIGHT + 0.8, 0], { wristDirection: [1, -0.2, 0], scale: 0.68 });
 }
 
 function createHovercraft(): Object3D {

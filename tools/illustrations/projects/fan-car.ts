@@ -123,9 +123,9 @@ export const steps: Illustration[] = [
       createMeasuredSheet(BASE.length, BASE.width, CARDBOARD_STYLE),
       translateObject(
         createMeasuredSheet(3 * TOWER.side, TOWER.height, CARDBOARD_STYLE),
-        [-2, 0, 11],
+        [-3.5, 0, 11],
       ),
-      createBadge([6.8, 0, 11], 'scissors'),
+      createBadge([4.5, 0, 11], 'scissors'),
     ],
     viewpoint: [0, 1, 0.45],
   }),
@@ -155,15 +155,15 @@ export const steps: Illustration[] = [
   () => ({
     objects: [
       createRectangularSheet(3 * TOWER.side, TOWER.height, CARDBOARD_STYLE),
-      ...[-2, 2].map((x) =>
+      ...[-1.5, 1.5].map((x) =>
         createFoldLine([
           [x, BASE_THICKNESS, -2.5],
           [x, BASE_THICKNESS, 2.5],
         ]),
       ),
-      createDimension([-2, 0, 3.4], [2, 0, 3.4], '4 cm', { labelOffsetPx: [0, 75] }),
-      createCurvedArrow([3, 3, -1], [8.4, 4, -1], [0, 1.4, 0]),
-      markNew(placeObject(createTower(), { position: [10.5, 0, -1], rotation: [0, -60, 0] })),
+      createDimension([-1.5, 0, 3.4], [1.5, 0, 3.4], '3 cm', { labelOffsetPx: [0, 75] }),
+      createCurvedArrow([1.5, 3, -1], [6.2, 4, -1], [0, 1.4, 0]),
+      markNew(placeObject(createTower(), { position: [8.2, 0, -1], rotation: [0, -60, 0] })),
     ],
     viewpoint: [0.15, 0.9, 1],
   }),
@@ -183,8 +183,8 @@ export const steps: Illustration[] = [
       createMountedTower(),
       markNew(createMountedFan()),
       createArrow([
-        [-17.5, FAN_HEIGHT, 0],
-        [-13.2, FAN_HEIGHT, 0],
+        [-18.5, FAN_HEIGHT, 0],
+        [-14.2, FAN_HEIGHT, 0],
       ]),
     ],
     viewpoint: [-1.1, 0.55, 1],

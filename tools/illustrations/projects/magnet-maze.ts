@@ -11,7 +11,6 @@ import {
   createLine,
   createPenLine,
   createRingPoints,
-  createRotationArrow,
   makeTranslucent,
   markNew,
   palette,
@@ -121,6 +120,15 @@ function createDrawingPen(tip: Point): Object3D {
   return placeObject(pen, { position: tip, rotation: [0, 0, -125] });
 }
 
+function createSolutionArrow(): Object3D {
+  return createArrow([
+    ...createRingPoints(SURFACE_CENTER, 'y', 6.45, -65, -170),
+    ...createRingPoints(SURFACE_CENTER, 'y', 3.65, 160, 20),
+    [0.1, 0.16, 2.9],
+    [0, 0.16, 1.1],
+  ]);
+}
+
 export const cover: Illustration = () => ({
   objects: [
     createPaperPlate(),
@@ -200,7 +208,7 @@ export const steps: Illustration[] = [
       createMazeDrawing(),
       markNew(placeInLane(createRunner(), -35)),
       createHeldMagnet([-3.7, -0.1, 5.3]),
-      createRotationArrow(SURFACE_CENTER, 'y', 6.45, { startAngle: -65, endAngle: -170 }),
+      createSolutionArrow(),
     ],
     viewpoint: [0, 0.9, 1],
     hasGroundShadow: false,

@@ -208,7 +208,7 @@ export const steps: Illustration[] = [
   () => ({
     objects: [
       placeObject(createChildHead({ mouth: 'smile' }), {
-        position: [-9.6, -4.8, -3.3],
+        position: [-12.3, -4.8, -3.15],
         scale: 1.8,
       }),
       createViewer(),
@@ -221,7 +221,7 @@ export const steps: Illustration[] = [
         { color: palette.orange },
       ),
     ],
-    viewpoint: [0.7, 0.05, 1],
+    viewpoint: [0.45, 0.05, 1],
     hasGroundShadow: false,
   }),
   () => ({

@@ -11,11 +11,13 @@ import {
   createHelixPoints,
   createLabel,
   createLine,
+  createRange,
   createRectangularSheet,
   createRod,
   createRotationArrow,
   createSheet,
   createTapePatch,
+  createTapeStrip,
   createTapeWrap,
   markNew,
   palette,
@@ -23,7 +25,17 @@ import {
   viewpoints,
 } from '../kit';
 import type { Illustration, Point } from '../kit';
-import { BOTTLE_CAP, createStretchedBand, createTorus, mirrorOutline, SKEWER } from '../parts';
+import {
+  BOTTLE_CAP,
+  COIN,
+  createCoin,
+  createStretchedBand,
+  createTorus,
+  mirrorObject,
+  mirrorOutline,
+  SKEWER,
+  translateObject,
+} from '../parts';
 import {
   AXLE_HEIGHT,
   BASE_THICKNESS,
@@ -38,13 +50,26 @@ import {
 } from './shared/cap-wheel-chassis';
 import { createCornerCutout } from './shared/corner-cutout';
 
-const HALF_LENGTH = 7.5;
-const REAR_AXLE_X = -5.5;
+const HALF_LENGTH = 6;
+const REAR_AXLE_X = -4;
 const AXLE_X_POSITIONS = [REAR_AXLE_X, -REAR_AXLE_X];
-const NOTCH = { endX: -3.5, halfWidth: 1.5 };
-const SLIT_END_X = 6.5;
+const NOTCH = { endX: -2, halfWidth: 1.5 };
+const SLIT_END_X = 5;
 const WHEEL_COLOR = palette.blue;
 const REAR_VIEWPOINT: Point = [-0.55, 0.95, 1];
+
+/** Draws the direction of the flutes on the uncut sheet. */
+function createRidgeLines(): Object3D[] {
+  return createRange(-10.5, -0.5, 11).map((z) =>
+    createLine(
+      [
+        [0, BASE_THICKNESS, z],
+        [15, BASE_THICKNESS, z],
+      ],
+      { color: palette.cardboardDark, widthPx: 2 },
+    ),
+  );
+}
 
 function createBase(): Object3D {
   const outline = mirrorOutline([
@@ -88,8 +113,29 @@ function createTires(): Object3D[] {
   });
 }
 
+/** Creates a taped stack of three coins on each side of the notch of the upright car. */
+function createBallast(): Object3D[] {
+  const tapeTop = 3 * COIN.thickness + 0.1;
+  const halfProfile: Point[] = [
+    [1.95, 0.05, 0],
+    [COIN.radius + 0.1, 0.05, 0],
+    [COIN.radius + 0.05, tapeTop, 0],
+    [0, tapeTop, 0],
+  ];
+  return [-2.75, 2.75].map((z) => {
+    const coins = [0, 1, 2].map((index) =>
+      translateObject(createCoin({ color: palette.steel }), [0, index * COIN.thickness, 0]),
+    );
+    const tape = mirrorObject(createTapeStrip(halfProfile, [0, 0, 0.9]), 'x');
+    return translateObject(createGroup(...coins, tape), [REAR_AXLE_X, DECK_HEIGHT, z]);
+  });
+}
+
 function createUprightChassis(): Object3D {
-  return turnChassisUpright(createGroup(createChassis(), ...createTires()));
+  return createGroup(
+    turnChassisUpright(createGroup(createChassis(), ...createTires())),
+    ...createBallast(),
+  );
 }
 
 function createCatch(): Object3D {
@@ -112,7 +158,7 @@ function createDriveBand(): Object3D {
   const farStrand = nearStrand.map(([x, y, z]): Point => [x, y, -z]).reverse();
   return createGroup(
     createStretchedBand([...nearStrand, ...farStrand], { tension: 0.05 }),
-    createTapePatch({ position: [5.2, DECK_HEIGHT + 0.24, 0], rotation: [0, 90, 0], width: 1.4 }),
+    createTapePatch({ position: [3.7, DECK_HEIGHT + 0.24, 0], rotation: [0, 90, 0], width: 1.4 }),
   );
 }
 
@@ -133,17 +179,20 @@ function createWoundCar(): Object3D {
 
 export const cover: Illustration = () => ({
   objects: [createWoundCar()],
-  viewpoint: [-0.75, 0.75, 1],
+  viewpoint: [-1, 1, 0.9],
 });
 
 export const steps: Illustration[] = [
   () => ({
-    objects: [createCornerCutout(15, 8, { stock: 'cardboard' })],
+    objects: [
+      createCornerCutout(2 * HALF_LENGTH, 8, { stock: 'cardboard' }),
+      ...createRidgeLines(),
+    ],
     viewpoint: viewpoints.high,
   }),
   () => ({
     objects: [
-      createRectangularSheet(15, 8, { stock: 'cardboard' }),
+      createRectangularSheet(2 * HALF_LENGTH, 8, { stock: 'cardboard' }),
       createCutLine(
         convertToPoints(
           mirrorOutline([
@@ -163,11 +212,11 @@ export const steps: Illustration[] = [
         ),
       ),
       createDimension([-HALF_LENGTH, 0, 5], [NOTCH.endX, 0, 5], '4 cm', { labelOffsetPx: [0, 75] }),
-      createDimension([-8.3, 0, -NOTCH.halfWidth], [-8.3, 0, NOTCH.halfWidth], '3 cm', {
+      createDimension([-6.8, 0, -NOTCH.halfWidth], [-6.8, 0, NOTCH.halfWidth], '3 cm', {
         labelOffsetPx: [-105, 0],
       }),
       createDimension([SLIT_END_X, 0, 5], [HALF_LENGTH, 0, 5], '1 cm', { labelOffsetPx: [0, 75] }),
-      ...[-2, 5].map((x) => createBadge([x, BASE_THICKNESS, 0], 'scissors')),
+      ...[-0.8, 3.8].map((x) => createBadge([x, BASE_THICKNESS, 0], 'scissors')),
     ],
     viewpoint: [0, 1, 0.3],
   }),
@@ -193,9 +242,10 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      createChassis(),
-      markNew(...createTires()),
-      createRotationArrow([REAR_AXLE_X, AXLE_HEIGHT, 6], 'z', 2.6, {
+      turnChassisUpright(createGroup(createChassis(), markNew(...createTires()))),
+      markNew(...createBallast()),
+      createLabel([REAR_AXLE_X + 0.6, DECK_HEIGHT + 0.7, -3.4], '3 coins', [40, -170]),
+      createRotationArrow([REAR_AXLE_X, BOTTLE_CAP.radius, 6], 'z', 2.6, {
         startAngle: 170,
         endAngle: 380,
       }),
@@ -208,8 +258,8 @@ export const steps: Illustration[] = [
       markNew(createCatch()),
       createLabel([REAR_AXLE_X - 0.4, 2.7, 0], '1 cm', [60, -170]),
     ],
-    viewpoint: [-1, 0.8, 0.6],
-    closeUp: { center: [-5, 2, 0], radius: 5 },
+    viewpoint: [-1, 0.8, 0.4],
+    closeUp: { center: [-3.6, 2, 0], radius: 5.4 },
   }),
   () => ({
     objects: [
@@ -217,12 +267,12 @@ export const steps: Illustration[] = [
       createCatch(),
       markNew(createDriveBand()),
       createArrow([
-        [3.5, DECK_HEIGHT, 2.5],
-        [-2.5, DECK_HEIGHT, 2.5],
+        [3, DECK_HEIGHT, 2.7],
+        [-1.4, DECK_HEIGHT, 2.7],
       ]),
       createLabel([REAR_AXLE_X - 0.8, 1.7, 0], 'Hook', [-110, 130]),
     ],
-    viewpoint: [-0.9, 0.65, 1],
+    viewpoint: [-1, 0.95, 0.7],
   }),
   () => ({
     objects: [
@@ -234,12 +284,12 @@ export const steps: Illustration[] = [
       createLabel([REAR_AXLE_X + 1, 0, 9], '5 turns'),
       createArrow(
         [
-          [8.5, 1.5, 0],
-          [13.5, 1.5, 0],
+          [7.5, 1.5, 0],
+          [12, 1.5, 0],
         ],
         { color: palette.green },
       ),
     ],
-    viewpoint: [-0.45, 0.75, 1],
+    viewpoint: [-0.6, 1.1, 1],
   }),
 ];

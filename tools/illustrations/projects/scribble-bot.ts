@@ -177,6 +177,7 @@ export const steps: Illustration[] = [
       createDimension([8.2, -0.5, 0], [8.2, 1, 0], '1.5 cm', { labelOffsetPx: [130, 0] }),
     ],
     viewpoint: [-0.6, 0.35, 1],
+    hasGroundShadow: false,
   }),
   () => ({
     objects: [

@@ -11,11 +11,13 @@ import {
   createDot,
   createFoldLine,
   createGroup,
+  createLabel,
   createLightBeam,
   createLine,
   createRectangularSheet,
   createSheet,
   createSurface,
+  createTapeWrap,
   makeTranslucent,
   markNew,
   palette,
@@ -27,7 +29,6 @@ import {
   CARDBOARD_TUBE,
   createCardboardTube,
   createFlashlight,
-  createGlueBottle,
   createRoundedOutline,
   createStarOutline,
   createUprightExtrusion,
@@ -141,22 +142,22 @@ export const cover: Illustration = () => ({
 export const steps: Illustration[] = [
   () => ({
     objects: [
-      createRectangularSheet(20, 14, PAPER_STYLE),
+      createRectangularSheet(24, 18, PAPER_STYLE),
       createCutLine([
-        [-10, 0.06, -5],
-        [2, 0.06, -5],
-        [2, 0.06, 7],
+        [-12, 0.06, -7],
+        [4, 0.06, -7],
+        [4, 0.06, 9],
       ]),
       placeObject(
         createLine(closePath(convertToPoints(createStarOutline(STAR_RADIUS), 0.06)), {
           color: palette.cutLine,
           widthPx: 7,
         }),
-        { position: [6, 0, 1], rotation: [0, 180, 0] },
+        { position: [8, 0, 1], rotation: [0, 180, 0] },
       ),
-      createDimension([-10, 0, 8.4], [2, 0, 8.4], '12 cm'),
-      createDimension([4.5, 0, 3.2], [7.5, 0, 3.2], '3 cm', { labelOffsetPx: [0, 75] }),
-      createBadge([2, 0, -5], 'scissors'),
+      createDimension([-12, 0, 10.8], [4, 0, 10.8], '16 cm'),
+      createDimension([6.5, 0, 3.2], [9.5, 0, 3.2], '3 cm', { labelOffsetPx: [0, 75] }),
+      createBadge([4, 0, -7], 'scissors'),
     ],
     viewpoint: viewpoints.top,
   }),
@@ -172,23 +173,26 @@ export const steps: Illustration[] = [
     objects: [
       createCardboardTube(),
       createFilmCover(),
-      markNew(createStar()),
+      markNew(
+        translateObject(createStar(), [0, 4.4, 0]),
+        createTapeWrap([0, TUBE_LENGTH + 0.45, 0], 'z', 0.3, 0.8),
+      ),
       createArrow([
-        [0, 15, 0],
-        [0, 12, 0],
+        [3.2, 14.5, 0],
+        [3.2, 11, 0],
       ]),
-      placeObject(createGlueBottle(), { position: [7, 0, 0], scale: 0.8 }),
+      createLabel([-0.4, TUBE_LENGTH + 0.4, 0], 'Tape loop', [-330, 0]),
     ],
     viewpoint: UPRIGHT_VIEWPOINT,
   }),
   () => ({
     objects: [
-      createFoldStage(12, 12),
-      placeObject(createFoldStage(12, 6), { position: [11, 0, 0], rotation: [0, -90, 0] }),
+      createFoldStage(16, 16),
+      placeObject(createFoldStage(16, 8), { position: [14.5, 0, 0], rotation: [0, -90, 0] }),
       markNew(
         translateObject(
-          createRectangularSheet(6, 6, { ...PAPER_STYLE, thickness: 0.16 }),
-          [19, 0, 3],
+          createRectangularSheet(8, 8, { ...PAPER_STYLE, thickness: 0.16 }),
+          [25, 0, 4],
         ),
       ),
     ],
@@ -196,7 +200,7 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      createRectangularSheet(6, 6, { ...PAPER_STYLE, thickness: 0.16 }),
+      createRectangularSheet(8, 8, { ...PAPER_STYLE, thickness: 0.16 }),
       createDot([0, 0.16, 0], { radius: 0.3 }),
       createPiercingPen([0, 0.8, 0]),
     ],

@@ -40,7 +40,7 @@ const GAME_VIEWPOINT: Point = [0.25, 0.8, 1];
 const TRACK_VIEWPOINT: Point = [0.55, 0.7, 1];
 const WIRING_VIEW = {
   viewpoint: GAME_VIEWPOINT,
-  closeUp: { center: [-2.6, 0, 3], radius: 8.8 },
+  closeUp: { center: [0.8, 0, 3], radius: 10.2 },
 } as const;
 const FOIL_STYLE = { stock: 'foil', color: palette.steel } as const;
 
@@ -75,11 +75,11 @@ function createGame(wandPlacement: Placement, hasCells: boolean): Object3D {
 /** Creates a strip that starts at x = 0, with its far edge rolled and an arrow for the rolling. */
 function createRolledStrip(length: number, z: number): Object3D {
   const strip = createGroup(
-    createMeasuredSheet(length, 10, FOIL_STYLE),
+    createMeasuredSheet(length, 15, FOIL_STYLE),
     markNew(
-      createRod([-length / 2, 0.8, -5], [length / 2, 0.8, -5], 0.8, createMetal(palette.foil)),
+      createRod([-length / 2, 0.8, -7.5], [length / 2, 0.8, -7.5], 0.8, createMetal(palette.foil)),
     ),
-    createCurvedArrow([length / 4, 1.5, -4], [length / 4, 0.5, 3.5], [1, 2, 0]),
+    createCurvedArrow([length / 4, 1.5, -6], [length / 4, 0.5, 3.5], [1, 2, 0]),
   );
   return translateObject(strip, [length / 2, 0, z]);
 }
@@ -93,8 +93,8 @@ export const steps: Illustration[] = [
   () => ({
     objects: [
       createRolledStrip(50, 0),
-      createRolledStrip(22, 19),
-      createBadge([30, 0, 19], 'scissors'),
+      createRolledStrip(22, 23),
+      createBadge([30, 0, 23], 'scissors'),
     ],
     viewpoint: [0, 1, 0.35],
   }),

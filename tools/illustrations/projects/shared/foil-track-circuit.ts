@@ -28,13 +28,13 @@ export const TRACK_LEG_X = 9;
 export const TRACK_Z = -3;
 export const LOOP_RADIUS = 1.5;
 export const WAND_LENGTH = 10;
-export const BUZZER_POSITION: Point = [-7.5, 0, 6];
-export const GAME_HOLDER_PLACEMENT: Placement = { position: [2.5, 0, 4.5], rotation: [0, 180, 0] };
+export const BUZZER_POSITION: Point = [2.4, 0, 6.6];
+export const GAME_HOLDER_PLACEMENT: Placement = { position: [-8.5, 0, 7] };
 
 const ROPE_RADIUS = 0.3;
-const TRACK_SPLICE: Point = [-11, 0.25, 7.5];
-const BUZZER_SPLICE: Point = [-3.6, 0.25, 3.4];
-const WAND_SPLICE: Point = [0, 0.25, 8.5];
+const TRACK_SPLICE: Point = [-4.6, 0.25, 2.2];
+const BUZZER_SPLICE: Point = [-2, 0.25, 8.4];
+const WAND_SPLICE: Point = [6.6, 0.25, 7];
 
 /** Creates two foil strands that are twisted about a smooth curve through `points`. */
 export function createFoilRope(points: readonly Point[]): Object3D {
@@ -96,7 +96,10 @@ export function createWiredWand(placement: Placement): Object3D {
   );
   return createGroup(
     wand,
-    createLead([...exitPoints, [9, 0.4, 9.6], [3, 0.25, 8.6], WAND_SPLICE], palette.blue),
+    createLead(
+      [...exitPoints, [12, 0.3, 9.8], [9.4, 0.25, 10], [8.4, 0.25, 7.4], WAND_SPLICE],
+      palette.blue,
+    ),
   );
 }
 
@@ -104,10 +107,7 @@ export function createTrackWire(): Object3D {
   const footTip: Point = [-TRACK_LEG_X, ROPE_RADIUS, TRACK_Z + 3.4];
   return createGroup(
     createWireCoil(footTip),
-    createLead(
-      [footTip, [-9.4, 0.2, 2], [-12.6, 0.2, 4], [-12.8, 0.2, 7], TRACK_SPLICE],
-      palette.green,
-    ),
+    createLead([footTip, [-8.8, 0.2, 1.7], [-7.2, 0.2, 2.3], TRACK_SPLICE], palette.green),
   );
 }
 
@@ -139,22 +139,25 @@ export function createConnectedBuzzer(): Object3D {
   return createGroup(
     translateObject(buzzer, BUZZER_POSITION),
     createLead(
-      [addPoints(BUZZER_POSITION, [-1, 0.3, 0.5]), [-9.6, 0.25, 7.4], TRACK_SPLICE],
-      palette.ink,
-    ),
-    createLead(
-      [addPoints(BUZZER_POSITION, [1, 0.3, -0.5]), [-5.2, 0.25, 3.7], BUZZER_SPLICE],
+      [addPoints(BUZZER_POSITION, [-1, 0.3, 0.5]), [0, 0.25, 8.2], BUZZER_SPLICE],
       palette.red,
     ),
-    createTapedSplice(TRACK_SPLICE),
+    createLead(
+      [addPoints(BUZZER_POSITION, [1, 0.3, -0.5]), [4.8, 0.25, 6.7], WAND_SPLICE],
+      palette.ink,
+    ),
+    createTapedSplice(WAND_SPLICE),
   );
 }
 
 export function createConnectedHolder(hasCells: boolean): Object3D {
   return createGroup(
     placeObject(createTapedHolder(hasCells), GAME_HOLDER_PLACEMENT),
-    createLead([[-0.6, 0.6, 3.75], [-2, 0.3, 3.4], BUZZER_SPLICE], palette.red),
-    createLead([[-0.6, 0.6, 5.25], [-2.4, 0.25, 6], [-2.2, 0.25, 8.2], WAND_SPLICE], palette.ink),
-    ...[BUZZER_SPLICE, WAND_SPLICE].map(createTapedSplice),
+    createLead([[-5.4, 0.6, 7.75], [-3.8, 0.3, 8.3], BUZZER_SPLICE], palette.red),
+    createLead(
+      [[-5.4, 0.6, 6.25], [-2.6, 0.25, 5.4], [-2.2, 0.25, 2.7], TRACK_SPLICE],
+      palette.ink,
+    ),
+    ...[BUZZER_SPLICE, TRACK_SPLICE].map(createTapedSplice),
   );
 }

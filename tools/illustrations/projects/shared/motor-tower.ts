@@ -16,7 +16,7 @@ import type { Point } from '../../kit';
 import { createMotor, createPropeller, mirrorObject, mirrorOutline, MOTOR } from '../../parts';
 
 // The Fan Car's triangular tower. Its rear face is at x = 0, and its front edge points to +X.
-export const TOWER = { side: 4, height: 5 } as const;
+export const TOWER = { side: 3, height: 5 } as const;
 /** Center of the motor's underside. */
 export const MOTOR_SEAT: Point = [1.1, TOWER.height, 0];
 
@@ -51,14 +51,14 @@ export function createTower(): Object3D {
     }),
     ...edges.map((edge) => createLine(edge, { color: palette.cardboardDark, widthPx: 3 })),
     createMirroredTape(
-      [2.5, TOWER_DEPTH + 0.1].map((x) => [getFacePoint(x, 1.9), getFacePoint(x, 3.5)]),
+      [1.7, TOWER_DEPTH + 0.1].map((x) => [getFacePoint(x, 1.9), getFacePoint(x, 3.5)]),
     ),
   );
 }
 
 export function createTowerFootTape(): Object3D {
   return createMirroredTape(
-    [0.6, 2].map((x) => [
+    [0.5, 1.7].map((x) => [
       getFacePoint(x, 1.4),
       getFacePoint(x, 0.06),
       addPoints(getFacePoint(x, 0.06), [0.8, 0, 1.4]),
@@ -76,8 +76,8 @@ export function createTowerFan(bladeAngle: number): Object3D {
     }),
   );
   const strap = createMirroredTape(
-    [0.3, 1.6].map((x) => [
-      ...createRingPoints([x, TOWER.height + MOTOR.radius, 0], 'x', MOTOR.radius + 0.06, 0, 70),
+    [0.1, 1.1].map((x) => [
+      ...createRingPoints([x, TOWER.height + MOTOR.radius, 0], 'x', MOTOR.radius + 0.06, 0, 100),
       getFacePoint(x, TOWER.height),
       getFacePoint(x, TOWER.height - 2),
     ]),
