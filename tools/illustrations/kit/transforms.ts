@@ -55,3 +55,8 @@ export function placeOnGround(object: Object3D, height = 0): Group {
   const bounds = new Box3().setFromObject(object, true);
   return placeObject(object, { position: [0, height - bounds.min.y, 0] });
 }
+
+/** Rotates `object` half a turn about X, so that y = 0 and y = `height` swap. */
+export function invertObject(object: Object3D, height: number): Group {
+  return placeObject(object, { position: [0, height, 0], rotation: [180, 0, 0] });
+}

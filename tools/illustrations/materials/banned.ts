@@ -31,7 +31,12 @@ import {
   smoothOutline,
   translateObject,
 } from '../parts';
-import { showDiagonally, showFromAbove, showFromFront, showObjects } from './shared/arrangements';
+import {
+  createDiagonalScene,
+  createHighAngleScene,
+  createLowAngleScene,
+  createStandardScene,
+} from './shared/arrangements';
 
 function createLithiumPack(): Object3D {
   return createGroup(
@@ -162,12 +167,12 @@ function createMainsCable(): Object3D {
 
 export const illustrations: IllustrationRecord = {
   'button-cell': () =>
-    showFromAbove(
+    createHighAngleScene(
       createButtonCell(),
       placeObject(createButtonCell(), { position: [1.35, 0, 1], scale: [0.58, 1.4, 0.58] }),
     ),
   'small-magnet': () =>
-    showObjects(
+    createStandardScene(
       ...createRange(0, 1.28, 5).map((y) => createCylinder(0.6, 0.3, [0, y, 0], createMetal())),
       ...createRange(-0.2, 1.6, 4).map((x) =>
         translateObject(createSphere(0.3, createMetal(palette.gray)), [x, 0.3, 1.4]),
@@ -178,12 +183,12 @@ export const illustrations: IllustrationRecord = {
         scale: 0.17,
       }),
     ),
-  'lithium-battery': () => showFromAbove(createLithiumPack()),
-  'battery-9v': () => showObjects(createNineVoltBattery()),
-  'water-bead': () => showObjects(createWaterBeadDish()),
-  'laser-pointer': () => showDiagonally([createLaserPointer()]),
+  'lithium-battery': () => createHighAngleScene(createLithiumPack()),
+  'battery-9v': () => createStandardScene(createNineVoltBattery()),
+  'water-bead': () => createStandardScene(createWaterBeadDish()),
+  'laser-pointer': () => createDiagonalScene([createLaserPointer()]),
   borax: () =>
-    showFromFront(
+    createLowAngleScene(
       createBlock([9, 12, 4], [0, 0, 0], palette.green),
       createBlock([8, 4, 0.1], [0, 6, 2], palette.white, 0.04),
       translateObject(createPrintedText('Borax', 2.6), [0, 8, 2.1]),
@@ -200,6 +205,6 @@ export const illustrations: IllustrationRecord = {
         [4.5, 0, 5],
       ),
     ),
-  'flame-source': () => showFromFront(createCandle()),
-  'mains-cable': () => showDiagonally([createMainsCable()]),
+  'flame-source': () => createLowAngleScene(createCandle()),
+  'mains-cable': () => createDiagonalScene([createMainsCable()]),
 };

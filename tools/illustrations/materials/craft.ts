@@ -42,10 +42,10 @@ import {
 import {
   arrangeInCircle,
   ASSORTED_COLORS,
-  showDiagonally,
-  showFromAbove,
-  showFromFront,
-  showObjects,
+  createDiagonalScene,
+  createHighAngleScene,
+  createLowAngleScene,
+  createStandardScene,
   tiltObject,
 } from './shared/arrangements';
 
@@ -122,49 +122,51 @@ function createBeadString(): Object3D {
 
 export const illustrations: IllustrationRecord = {
   straw: () =>
-    showDiagonally(
+    createDiagonalScene(
       [palette.teal, palette.red].map((color) => createStraw({ color, length: 15, radius: 0.65 })),
       { spacing: 3, fanAngle: 12 },
     ),
   'craft-stick': () =>
-    showDiagonally(
+    createDiagonalScene(
       [palette.teal, palette.wood, palette.orange].map((color) => createCraftStick({ color })),
       { spacing: 2.1, thicknessScale: 1.45, fanAngle: 5 },
     ),
-  balloon: () => showFromFront(tiltObject(createBalloon({ radius: 5 }), [0, 0, -12])),
-  string: () => showObjects(createStringRoll()),
-  yarn: () => showObjects(createYarnBall({ color: palette.purple })),
-  'thread-spool': () => showObjects(createThreadSpool()),
+  balloon: () => createLowAngleScene(tiltObject(createBalloon({ radius: 5 }), [0, 0, -12])),
+  string: () => createStandardScene(createStringRoll()),
+  yarn: () => createStandardScene(createYarnBall({ color: palette.purple })),
+  'thread-spool': () => createStandardScene(createThreadSpool()),
   ribbon: () => ({
     objects: [createRibbonBow({ color: palette.pink })],
     viewpoint: [0.15, 0.5, 1],
   }),
   'pipe-cleaner': () =>
-    showDiagonally([palette.pink, palette.green, palette.purple].map(createPipeCleaner), {
+    createDiagonalScene([palette.pink, palette.green, palette.purple].map(createPipeCleaner), {
       spacing: 2.8,
     }),
-  'modeling-clay': () => showFromAbove(createClaySet()),
+  'modeling-clay': () => createHighAngleScene(createClaySet()),
   'pom-pom': () =>
-    showFromAbove(
+    createHighAngleScene(
       arrangeInCircle(
         [palette.pink, palette.yellow, palette.teal].map((color) => createPomPom({ color })),
         1.45,
       ),
     ),
-  bead: () => showFromAbove(createBeadString()),
+  bead: () => createHighAngleScene(createBeadString()),
   button: () =>
-    showFromAbove(
+    createHighAngleScene(
       arrangeInCircle(
         ASSORTED_COLORS.map((color) => createButton({ color })),
         1.22,
       ),
     ),
-  fabric: () => showFromAbove(createFabricSwatch()),
-  pencil: () => showDiagonally([createPencil({ length: 8 })], { thicknessScale: 1.2 }),
+  fabric: () => createHighAngleScene(createFabricSwatch()),
+  pencil: () => createDiagonalScene([createPencil({ length: 8 })], { thicknessScale: 1.2 }),
   pen: () =>
-    showDiagonally([tiltObject(createPen({ length: 11 }), [-50, 0, 0])], { thicknessScale: 1.25 }),
+    createDiagonalScene([tiltObject(createPen({ length: 11 }), [-50, 0, 0])], {
+      thicknessScale: 1.25,
+    }),
   marker: () =>
-    showDiagonally(
+    createDiagonalScene(
       [
         createMarker({ length: 10, color: palette.green, hasCap: true }),
         createMarker({ length: 10 }),
@@ -172,13 +174,13 @@ export const illustrations: IllustrationRecord = {
       { spacing: 2.2, fanAngle: 6 },
     ),
   crayon: () =>
-    showDiagonally(
+    createDiagonalScene(
       ASSORTED_COLORS.map((color) => createCrayon({ color, length: 6.5 })),
       { spacing: 1.35, fanAngle: 6 },
     ),
-  eraser: () => showDiagonally([createEraser()]),
+  eraser: () => createDiagonalScene([createEraser()]),
   'wooden-dowel': () =>
-    showObjects(
+    createStandardScene(
       tiltObject(
         createGroup(
           ...[-1.1, 1.1].map((z) =>
@@ -192,10 +194,10 @@ export const illustrations: IllustrationRecord = {
         [0, -22, 0],
       ),
     ),
-  ruler: () => showDiagonally([createRuler({ length: 12 })]),
-  scissors: () => showDiagonally([createScissors()]),
+  ruler: () => createDiagonalScene([createRuler({ length: 12 })]),
+  scissors: () => createDiagonalScene([createScissors()]),
   stuffing: () =>
-    showFromFront(
+    createLowAngleScene(
       placeObject(createPlushToy(), { position: [-1.2, 0.6, -2.6], scale: 0.36 }),
       ...[-2.8, 0, 2.8].map((x) =>
         translateObject(createCottonBall({ radius: 1.9 }), [x, 0, 1.6 - x * 0.4]),

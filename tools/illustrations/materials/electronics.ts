@@ -25,15 +25,15 @@ import {
   translateObject,
 } from '../parts';
 import {
-  showDiagonally,
-  showFromAbove,
-  showFromFront,
-  showObjects,
+  createDiagonalScene,
+  createHighAngleScene,
+  createLowAngleScene,
+  createStandardScene,
   tiltObject,
 } from './shared/arrangements';
 
 /** Shows `cell` upright beside its size name, which distinguishes AA from AAA. */
-function showCell(cell: Object3D, sizeName: string, color: string): IllustrationScene {
+function createCellScene(cell: Object3D, sizeName: string, color: string): IllustrationScene {
   const tag = createGroup(
     createUprightExtrusion(
       createRoundedOutline(sizeName.length * 0.85 + 0.7, 1.5, 0.6),
@@ -76,13 +76,13 @@ function createLeadPair(start: Point): Object3D {
 }
 
 export const illustrations: IllustrationRecord = {
-  'battery-aa': () => showCell(createAaCell(), 'AA', palette.charcoal),
-  'battery-aaa': () => showCell(createAaaCell(), 'AAA', palette.blue),
+  'battery-aa': () => createCellScene(createAaCell(), 'AA', palette.charcoal),
+  'battery-aaa': () => createCellScene(createAaaCell(), 'AAA', palette.blue),
   'battery-holder': () =>
-    showFromAbove(createBatteryHolder({ hasCells: false }), createLeadPair([3, 0.6, 0])),
-  'dc-motor': () => showObjects(createMotor()),
+    createHighAngleScene(createBatteryHolder({ hasCells: false }), createLeadPair([3, 0.6, 0])),
+  'dc-motor': () => createStandardScene(createMotor()),
   wire: () =>
-    showDiagonally(
+    createDiagonalScene(
       [palette.red, palette.charcoal].map((color) =>
         createInsulatedWire(
           [
@@ -99,22 +99,22 @@ export const illustrations: IllustrationRecord = {
       { spacing: 1.5 },
     ),
   led: () =>
-    showFromFront(
+    createLowAngleScene(
       tiltObject(createLed({ legLength: 1.2 }), [0, 0, 14]),
       translateObject(
         tiltObject(createLed({ legLength: 1.2, color: palette.green }), [0, 0, -14]),
         [0.7, 0, 0],
       ),
     ),
-  'light-bulb': () => showFromFront(createBulb({ isLit: true })),
+  'light-bulb': () => createLowAngleScene(createBulb({ isLit: true })),
   buzzer: () =>
-    showFromAbove(
+    createHighAngleScene(
       createBuzzer(),
       placeObject(createLeadPair([1.6, 0.6, 0]), { rotation: [0, -50, 0], scale: 0.6 }),
       ...[0.6, 1.1, 1.6].map((radius) =>
         createTube(createRingPoints([0, 1.9, -0.6], 'z', radius, 50, 130), 0.09, palette.orange),
       ),
     ),
-  switch: () => showObjects(createSwitch()),
-  speaker: () => showObjects(tiltObject(createSpeaker(), [55, -10, 0])),
+  switch: () => createStandardScene(createSwitch()),
+  speaker: () => createStandardScene(tiltObject(createSpeaker(), [55, -10, 0])),
 };

@@ -30,10 +30,10 @@ import {
 } from '../parts';
 import {
   arrangeInCircle,
-  showDiagonally,
-  showFromAbove,
-  showFromFront,
-  showObjects,
+  createDiagonalScene,
+  createHighAngleScene,
+  createLowAngleScene,
+  createStandardScene,
   tiltObject,
 } from './shared/arrangements';
 
@@ -48,19 +48,20 @@ function createCoinPile(): Object3D {
 }
 
 export const illustrations: IllustrationRecord = {
-  'plastic-bottle': () => showFromFront(tiltObject(createBottle({ hasLabel: true }), [0, 0, -18])),
+  'plastic-bottle': () =>
+    createLowAngleScene(tiltObject(createBottle({ hasLabel: true }), [0, 0, -18])),
   'bottle-cap': () =>
-    showObjects(
+    createStandardScene(
       translateObject(createBottleCap({ color: palette.red, isOpenSideUp: true }), [-2.6, 0, -1.8]),
       createBottleCap(),
     ),
-  'plastic-cup': () => showObjects(createPlasticCup()),
-  'plastic-tub': () => showObjects(createTub({ hasLid: true, height: 7 })),
-  'plastic-bag': () => showFromFront(createPlasticBag()),
-  'metal-can': () => showObjects(createCan()),
-  'glass-jar': () => showObjects(createJar()),
+  'plastic-cup': () => createStandardScene(createPlasticCup()),
+  'plastic-tub': () => createStandardScene(createTub({ hasLid: true, height: 7 })),
+  'plastic-bag': () => createLowAngleScene(createPlasticBag()),
+  'metal-can': () => createStandardScene(createCan()),
+  'glass-jar': () => createStandardScene(createJar()),
   'jar-lid': () =>
-    showObjects(
+    createStandardScene(
       makeTranslucent(placeObject(createJar(), { scale: [0.75, 0.42, 0.75] })),
       placeObject(createJarLid({ color: palette.red }), {
         position: [0, 7.4, 0],
@@ -68,22 +69,22 @@ export const illustrations: IllustrationRecord = {
         scale: [1.2, 1.5, 1.2],
       }),
     ),
-  cork: () => showObjects(tiltObject(createCork(), [0, 20, 62])),
-  spoon: () => showDiagonally([createSpoon()], { thicknessScale: 1.2 }),
-  fork: () => showDiagonally([createFork()], { thicknessScale: 1.25 }),
+  cork: () => createStandardScene(tiltObject(createCork(), [0, 20, 62])),
+  spoon: () => createDiagonalScene([createSpoon()], { thicknessScale: 1.2 }),
+  fork: () => createDiagonalScene([createFork()], { thicknessScale: 1.25 }),
   chopstick: () =>
-    showDiagonally([createChopstick(), createChopstick()], {
+    createDiagonalScene([createChopstick(), createChopstick()], {
       spacing: 2.8,
       thicknessScale: 2,
       fanAngle: -8,
     }),
   skewer: () =>
-    showDiagonally(
+    createDiagonalScene(
       [25, 25, 25].map((length) => createSkewer({ length, hasPoint: true })),
       { spacing: 2.6, thicknessScale: 3, fanAngle: 5 },
     ),
   toothpick: () =>
-    showObjects(
+    createStandardScene(
       createCylinder(1.5, 0.2, [0, 0, 0], palette.teal),
       createSleeve(1.35, 1.5, [0, 3.2], palette.teal),
       ...[
@@ -100,17 +101,17 @@ export const illustrations: IllustrationRecord = {
         ),
       ),
     ),
-  sponge: () => showObjects(createSponge()),
-  coin: () => showObjects(createCoinPile()),
-  cd: () => showFromAbove(tiltObject(createCd(), [15, 0, 0])),
+  sponge: () => createStandardScene(createSponge()),
+  coin: () => createStandardScene(createCoinPile()),
+  cd: () => createHighAngleScene(tiltObject(createCd(), [15, 0, 0])),
   'cotton-ball': () =>
-    showObjects(
+    createStandardScene(
       arrangeInCircle(
         [1.5, 1.45, 1.55].map((radius) => createCottonBall({ radius })),
         1.9,
       ),
     ),
-  'bubble-wrap': () => showFromAbove(createBubbleWrap()),
-  'coat-hanger': () => showFromFront(createCoatHanger({ wireRadius: 0.85 })),
-  flashlight: () => showFromFront(tiltObject(createFlashlight(), [20, -12, 35])),
+  'bubble-wrap': () => createHighAngleScene(createBubbleWrap()),
+  'coat-hanger': () => createLowAngleScene(createCoatHanger({ wireRadius: 0.85 })),
+  flashlight: () => createLowAngleScene(tiltObject(createFlashlight(), [20, -12, 35])),
 };

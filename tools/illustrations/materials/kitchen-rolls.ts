@@ -14,7 +14,7 @@ import {
   layAlongX,
   translateObject,
 } from '../parts';
-import { showObjects } from './shared/arrangements';
+import { createStandardScene } from './shared/arrangements';
 
 /** Creates a roll along X with a length of sheet, `wrinkleHeight` rough, pulled toward +Z. */
 function createKitchenRoll(
@@ -50,9 +50,11 @@ function createCookie(position: Point): Object3D {
 
 export const illustrations: IllustrationRecord = {
   'aluminum-foil': () =>
-    showObjects(createKitchenRoll(createMetal(), createSurface(palette.foil, 'faceted'), 0.9)),
+    createStandardScene(
+      createKitchenRoll(createMetal(), createSurface(palette.foil, 'faceted'), 0.9),
+    ),
   'plastic-wrap': () =>
-    showObjects(
+    createStandardScene(
       translateObject(
         createKitchenRoll(
           createGloss(palette.sky),
@@ -65,7 +67,7 @@ export const illustrations: IllustrationRecord = {
       createBlock([16.4, 0.3, 5.6], [0, 0, 0], palette.teal),
     ),
   'baking-paper': () =>
-    showObjects(
+    createStandardScene(
       createKitchenRoll(palette.wood, palette.wood, 0.1),
       createCookie([-3.5, 0.1, 7]),
       createCookie([3.5, 0.1, 6.6]),

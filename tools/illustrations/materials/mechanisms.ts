@@ -19,10 +19,10 @@ import {
   PULLEY,
 } from '../parts';
 import {
-  showDiagonally,
-  showFromAbove,
-  showFromFront,
-  showObjects,
+  createDiagonalScene,
+  createHighAngleScene,
+  createLowAngleScene,
+  createStandardScene,
   tiltObject,
 } from './shared/arrangements';
 
@@ -48,7 +48,7 @@ function createHangingPulley(): Object3D {
 
 export const illustrations: IllustrationRecord = {
   gear: () =>
-    showFromAbove(
+    createHighAngleScene(
       createGear(),
       placeObject(createGear({ toothCount: 8, color: palette.teal }), {
         position: [2.1, 0, -2.55],
@@ -56,7 +56,7 @@ export const illustrations: IllustrationRecord = {
       }),
     ),
   axle: () =>
-    showDiagonally(
+    createDiagonalScene(
       [
         createGroup(
           createAxle({ length: 6 }),
@@ -68,15 +68,16 @@ export const illustrations: IllustrationRecord = {
       ],
       { thicknessScale: 1.6 },
     ),
-  pulley: () => showFromFront(createHangingPulley()),
-  spring: () => showFromFront(tiltObject(createSpring({ length: 2.6, turnCount: 5 }), [0, 15, 60])),
-  propeller: () => showFromAbove(createPropeller()),
-  magnet: () => showDiagonally([createHorseshoeMagnet()]),
+  pulley: () => createLowAngleScene(createHangingPulley()),
+  spring: () =>
+    createLowAngleScene(tiltObject(createSpring({ length: 2.6, turnCount: 5 }), [0, 15, 60])),
+  propeller: () => createHighAngleScene(createPropeller()),
+  magnet: () => createDiagonalScene([createHorseshoeMagnet()]),
   'wind-up-gearbox': () =>
-    showObjects(
+    createStandardScene(
       createGearbox(),
       placeObject(createWindingKey(), { position: [-0.9, 1.8, 0], scale: 0.7 }),
       createRod([0.7, 0.9, -2], [0.7, 0.9, 2.2], 0.13, createMetal()),
     ),
-  screwdriver: () => showDiagonally([createScrewdriver()], { thicknessScale: 1.3 }),
+  screwdriver: () => createDiagonalScene([createScrewdriver()], { thicknessScale: 1.3 }),
 };

@@ -12,7 +12,7 @@ import {
   createUprightExtrusion,
   translateObject,
 } from '../parts';
-import { showDiagonally, showObjects } from './shared/arrangements';
+import { createDiagonalScene, createStandardScene } from './shared/arrangements';
 
 function createAssortedBox(): Object3D {
   return createGroup(
@@ -40,7 +40,7 @@ function createAssortedBox(): Object3D {
 
 export const illustrations: IllustrationRecord = {
   pebble: () =>
-    showObjects(
+    createStandardScene(
       createPebble({ length: 4.6 }),
       placeObject(createPebble({ length: 3, color: palette.foil }), {
         position: [-0.2, 2.15, 0],
@@ -51,6 +51,6 @@ export const illustrations: IllustrationRecord = {
         rotation: [0, 50, 0],
       }),
     ),
-  twig: () => showDiagonally([createTwig({ length: 13 })], { thicknessScale: 1.15 }),
-  unknown: () => showObjects(createAssortedBox()),
+  twig: () => createDiagonalScene([createTwig({ length: 13 })], { thicknessScale: 1.15 }),
+  unknown: () => createStandardScene(createAssortedBox()),
 };

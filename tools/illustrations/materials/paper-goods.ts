@@ -35,9 +35,9 @@ import {
 } from '../parts';
 import {
   ASSORTED_COLORS,
-  showFromAbove,
-  showFromFront,
-  showObjects,
+  createHighAngleScene,
+  createLowAngleScene,
+  createStandardScene,
   tiltObject,
 } from './shared/arrangements';
 
@@ -213,28 +213,28 @@ function createTissueSheet(color: string, layerIndex: number): Object3D {
 }
 
 export const illustrations: IllustrationRecord = {
-  'cardboard-box': () => showObjects(createCardboardBox()),
+  'cardboard-box': () => createStandardScene(createCardboardBox()),
   'cardboard-sheet': () => ({
     objects: [createRectangularSheet(5.6, 4.8, { stock: 'cardboard', thickness: 0.5 })],
     viewpoint: [0.5, 0.95, 1],
   }),
-  'cardboard-tube': () => showObjects(createCardboardTube()),
+  'cardboard-tube': () => createStandardScene(createCardboardTube()),
   'egg-carton': () =>
-    showObjects(
+    createStandardScene(
       createEggCarton({ hasLid: true }),
       ...[-4.8, 0].map((x) => createEllipsoid([2, 2.7, 2], [x, 4.3, -2.4], palette.white)),
     ),
-  'drink-carton': () => showFromFront(createDrinkCarton()),
-  newspaper: () => showFromAbove(createNewspaper()),
-  'paper-bag': () => showObjects(createPaperBag()),
-  'paper-cup': () => showObjects(createPaperCup()),
-  'paper-plate': () => showFromAbove(createPaperPlate()),
-  'paper-towel': () => showObjects(tiltObject(createPaperTowel(), [0, 45, 0])),
-  'coffee-filter': () => showObjects(createCoffeeFilter()),
-  'playing-card': () => showFromAbove(createPlayingCard()),
-  paper: () => showFromAbove(createLinedPaper()),
+  'drink-carton': () => createLowAngleScene(createDrinkCarton()),
+  newspaper: () => createHighAngleScene(createNewspaper()),
+  'paper-bag': () => createStandardScene(createPaperBag()),
+  'paper-cup': () => createStandardScene(createPaperCup()),
+  'paper-plate': () => createHighAngleScene(createPaperPlate()),
+  'paper-towel': () => createStandardScene(tiltObject(createPaperTowel(), [0, 45, 0])),
+  'coffee-filter': () => createStandardScene(createCoffeeFilter()),
+  'playing-card': () => createHighAngleScene(createPlayingCard()),
+  paper: () => createHighAngleScene(createLinedPaper()),
   'card-stock': () =>
-    showFromAbove(
+    createHighAngleScene(
       ...ASSORTED_COLORS.map((color, index) =>
         placeObject(createRectangularSheet(10, 13, { stock: 'card', color, thickness: 0.2 }), {
           position: [index * 1.6, index * 0.3, 0],
@@ -243,7 +243,7 @@ export const illustrations: IllustrationRecord = {
       ),
     ),
   'tissue-paper': () =>
-    showFromAbove(
+    createHighAngleScene(
       ...[palette.teal, palette.purple, palette.pink].map((color, index) =>
         createTissueSheet(lightenColor(color, 0.15), index),
       ),

@@ -10,18 +10,23 @@ import {
   createTimer,
   createTweezers,
 } from '../parts';
-import { showDiagonally, showFromAbove, showFromFront, showObjects } from './shared/arrangements';
+import {
+  createDiagonalScene,
+  createHighAngleScene,
+  createLowAngleScene,
+  createStandardScene,
+} from './shared/arrangements';
 
 /** Scissors, tape, glue, ruler, pen and screwdriver use the picture of the material with their id. */
 export const illustrations: IllustrationRecord = {
-  water: () => showFromFront(createDrop([0, 3, 0], 3), createDrop([4.4, 6, 0], 1.1)),
-  basin: () => showObjects(createBasin({ length: 24, width: 20, waterLevel: 8 })),
-  timer: () => showFromFront(createTimer()),
-  books: () => showObjects(createBookStack({ count: 4 })),
-  tweezers: () => showDiagonally([createTweezers()], { thicknessScale: 1.7 }),
-  cloth: () => showFromAbove(createCloth({ color: palette.blue })),
+  water: () => createLowAngleScene(createDrop([0, 3, 0], 3), createDrop([4.4, 6, 0], 1.1)),
+  basin: () => createStandardScene(createBasin({ length: 24, width: 20, waterLevel: 8 })),
+  timer: () => createLowAngleScene(createTimer()),
+  books: () => createStandardScene(createBookStack({ count: 4 })),
+  tweezers: () => createDiagonalScene([createTweezers()], { thicknessScale: 1.7 }),
+  cloth: () => createHighAngleScene(createCloth({ color: palette.blue })),
   'needle-and-thread': () =>
-    showFromFront(
+    createLowAngleScene(
       createThreadSpool({ color: palette.teal }),
       placeObject(createNeedle(), { position: [3, 3, 1], rotation: [0, 0, -105] }),
       createCord(
@@ -36,5 +41,5 @@ export const illustrations: IllustrationRecord = {
         { color: palette.teal, radius: 0.08 },
       ),
     ),
-  'safety-glasses': () => showFromFront(createSafetyGlasses()),
+  'safety-glasses': () => createLowAngleScene(createSafetyGlasses()),
 };

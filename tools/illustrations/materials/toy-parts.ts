@@ -18,10 +18,10 @@ import {
 } from '../parts';
 import {
   arrangeInCircle,
-  showDiagonally,
-  showFromAbove,
-  showFromFront,
-  showObjects,
+  createDiagonalScene,
+  createHighAngleScene,
+  createLowAngleScene,
+  createStandardScene,
   tiltObject,
 } from './shared/arrangements';
 
@@ -34,31 +34,31 @@ function createPaddle(): Object3D {
 }
 
 export const illustrations: IllustrationRecord = {
-  'toy-wheel': () => showFromFront(tiltObject(createToyWheel(), [90, -8, 0])),
-  'toy-car': () => showObjects(createToyCar()),
+  'toy-wheel': () => createLowAngleScene(tiltObject(createToyWheel(), [90, -8, 0])),
+  'toy-car': () => createStandardScene(createToyCar()),
   'building-brick': () =>
-    showObjects(
+    createStandardScene(
       createBuildingBrick({ color: palette.blue }),
       translateObject(createBuildingBrick({ columnCount: 2 }), [-0.8, BUILDING_BRICK.height, 0]),
     ),
   marble: () =>
-    showFromAbove(
+    createHighAngleScene(
       arrangeInCircle(
         [palette.green, palette.blue, palette.red].map((color) => createMarble({ color })),
         1,
       ),
     ),
   'ping-pong-ball': () =>
-    showFromAbove(
+    createHighAngleScene(
       placeObject(createPaddle(), { position: [0.6, 0, -2.2], rotation: [0, -15, 0], scale: 0.7 }),
       translateObject(createPingPongBall(), [-1, 0, 1.4]),
     ),
-  'plush-toy': () => showFromFront(createPlushToy()),
-  'toy-figure': () => showFromFront(createToyFigure()),
+  'plush-toy': () => createLowAngleScene(createPlushToy()),
+  'toy-figure': () => createLowAngleScene(createToyFigure()),
   'foam-dart': () =>
-    showDiagonally([createFoamDart(), createFoamDart()], { spacing: 2.1, fanAngle: 8 }),
+    createDiagonalScene([createFoamDart(), createFoamDart()], { spacing: 2.1, fanAngle: 8 }),
   'wooden-block': () =>
-    showFromFront(
+    createLowAngleScene(
       translateObject(createWoodenBlock({ color: palette.blue }), [-1.6, 0, 0]),
       translateObject(createWoodenBlock({ color: palette.green }), [1.6, 0, 0]),
       placeObject(createWoodenBlock(), { position: [0, 3, 0], rotation: [0, 10, 0] }),

@@ -6,6 +6,7 @@ import {
   createGroup,
   createLathe,
   createRoundWaterVolume,
+  invertObject,
   listAdjacentPairs,
   palette,
   placeObject,
@@ -42,7 +43,7 @@ export function createBottleCap({
     createLathe(top, color),
   );
   if (hasHole) cap.add(createCylinder(holeRadius, 0.13, [0, height - 0.14, 0], palette.ink));
-  return isOpenSideUp ? placeObject(cap, { position: [0, height, 0], rotation: [180, 0, 0] }) : cap;
+  return isOpenSideUp ? invertObject(cap, height) : cap;
 }
 
 const BOTTLE_PROFILE: Point2[] = [

@@ -7,9 +7,9 @@ import {
   createGroup,
   createLathe,
   createRoundWaterVolume,
+  invertObject,
   mixColors,
   palette,
-  placeObject,
 } from '../kit';
 import type { Point2 } from '../kit';
 import { createClearPlastic, createGloss, createMetal, lightenColor } from './finishes';
@@ -154,7 +154,7 @@ export function createJarLid({
     createTorus(radius - 0.1, 0.12, 0.12, metal),
     createCylinder(radius - 0.2, 0.05, [0, height - 0.25, 0], palette.white),
   );
-  return isOpenSideUp ? placeObject(lid, { position: [0, height, 0], rotation: [180, 0, 0] }) : lid;
+  return isOpenSideUp ? invertObject(lid, height) : lid;
 }
 
 /** An upright glass jar: radius 3.8, mouth radius 3.2, height 11. `waterLevel` goes up to 8.5. */

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import type { PictureFormat } from '../browser/picture-request';
 
@@ -50,12 +50,11 @@ const APP_OUTPUT_OVERRIDES: Record<string, PictureOutput> = {
 };
 
 export function listTargets(): Target[] {
-  return TARGET_KINDS.filter((kind) => existsSync(path.join(SOURCE_DIRECTORY, kind))).flatMap(
-    (kind) =>
-      readdirSync(path.join(SOURCE_DIRECTORY, kind))
-        .filter((fileName) => /^[^.]+\.ts$/.test(fileName))
-        .map((fileName) => path.basename(fileName, '.ts'))
-        .map((id) => ({ kind, id, name: `${kind}/${id}` })),
+  return TARGET_KINDS.flatMap((kind) =>
+    readdirSync(path.join(SOURCE_DIRECTORY, kind))
+      .filter((fileName) => /^[^.]+\.ts$/.test(fileName))
+      .map((fileName) => path.basename(fileName, '.ts'))
+      .map((id) => ({ kind, id, name: `${kind}/${id}` })),
   );
 }
 

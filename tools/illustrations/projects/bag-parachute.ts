@@ -116,7 +116,7 @@ function createRiggedCanopy(getPoint: CanopyShape, knot: Point): Object3D {
   );
 }
 
-function createRider(knot: Point): Object3D {
+function createPayload(knot: Point): Object3D {
   return placeObject(createClothespin({ color: palette.teal }), {
     position: addPoints(knot, [CLOTHESPIN.height / 2, -3.7, 0]),
     rotation: [0, 0, 90],
@@ -125,7 +125,7 @@ function createRider(knot: Point): Object3D {
 
 function createParachute(getPoint: CanopyShape): Object3D {
   const knot = getKnotPoint(getPoint, -1);
-  return createGroup(createRiggedCanopy(getPoint, knot), createRider(knot));
+  return createGroup(createRiggedCanopy(getPoint, knot), createPayload(knot));
 }
 
 function createLooseLine([x, z]: Point2): Object3D {
@@ -186,7 +186,7 @@ export const steps: Illustration[] = [
     return {
       objects: [
         createRiggedCanopy(getDrapedPoint, knot),
-        markNew(createRider(knot)),
+        markNew(createPayload(knot)),
         createArrow([addPoints(knot, [3, -6, 0]), addPoints(knot, [3, -1, 0])]),
       ],
       closeUp: { center: addPoints(knot, [0, -1, 0]), radius: 7 },

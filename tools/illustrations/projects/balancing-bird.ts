@@ -27,8 +27,8 @@ import type { Illustration, Point, Point2 } from '../kit';
 import { COIN, createCoin, mirrorObject, smoothOutline, translateObject } from '../parts';
 
 // The beak is at the origin and the tail points to +Z. Outlines describe the half at +X.
-const CARD = { stock: 'card', color: palette.teal } as const;
-const STENCIL = { stock: 'card', color: palette.orange } as const;
+const CARD_STYLE = { stock: 'card', color: palette.teal } as const;
+const STENCIL_STYLE = { stock: 'card', color: palette.orange } as const;
 const HEAD_OUTLINE: Point2[] = [
   [0, 0],
   [0.4, 0.8],
@@ -94,9 +94,9 @@ function createBird(droopAngle: number, ...wingAttachments: Object3D[]): Object3
     .slice(1, -1)
     .toReversed()
     .map(([x, z]): Point2 => [-x, z]);
-  const wing = createGroup(createSheet(WING_OUTLINE, CARD), ...wingAttachments);
+  const wing = createGroup(createSheet(WING_OUTLINE, CARD_STYLE), ...wingAttachments);
   return createGroup(
-    createSheet([...rightSide, ...leftSide], CARD),
+    createSheet([...rightSide, ...leftSide], CARD_STYLE),
     mirrorObject(rotateAboutHinge(wing, [1.2, 0, 0], [1.2, 0, 1], -droopAngle), 'x'),
   );
 }
@@ -135,8 +135,8 @@ function createBalancedBird(): Object3D[] {
 
 function createCardSheet(): Object3D {
   return createSheet(createRectanglePoints(21, 15, [0, 2]), {
-    ...CARD,
-    color: mixColors(CARD.color, palette.white, 0.4),
+    ...CARD_STYLE,
+    color: mixColors(CARD_STYLE.color, palette.white, 0.4),
   });
 }
 
@@ -150,10 +150,10 @@ export const steps: Illustration[] = [
   () => ({
     objects: [
       createSheet(createRectanglePoints(9, 12, [4.5, 2]), {
-        ...STENCIL,
-        color: mixColors(STENCIL.color, palette.white, 0.55),
+        ...STENCIL_STYLE,
+        color: mixColors(STENCIL_STYLE.color, palette.white, 0.55),
       }),
-      translateObject(createSheet(HALF_OUTLINE, STENCIL), [0, 0.02, 0]),
+      translateObject(createSheet(HALF_OUTLINE, STENCIL_STYLE), [0, 0.02, 0]),
       createCutLine(convertToPoints(HALF_OUTLINE, MARK_HEIGHT)),
       createBadge([6.5, 0, 6.2], 'scissors'),
       createDimension([0, 0, 9.2], [9, 0, 9.2], '9 cm'),
@@ -169,7 +169,7 @@ export const steps: Illustration[] = [
       createCardSheet(),
       createPenLine(convertToPoints(HALF_OUTLINE, MARK_HEIGHT)),
       markNew(
-        placeObject(createSheet(HALF_OUTLINE, STENCIL), {
+        placeObject(createSheet(HALF_OUTLINE, STENCIL_STYLE), {
           position: [0, MARK_HEIGHT, 0],
           scale: [-1, 1, 1],
         }),

@@ -1,46 +1,48 @@
 import type { Object3D } from 'three';
 import {
-  convertToPoints,
   createAirPuff,
   createArrow,
   createBadge,
   createCord,
-  createCutLine,
   createDimension,
-  createDot,
   createGroup,
   createHand,
   createHelixPoints,
-  createRectanglePoints,
   createRectangularSheet,
   createRotationArrow,
-  createSheet,
   createTapeBridge,
   markNew,
   palette,
   placeObject,
-  sheetStocks,
   viewpoints,
 } from '../kit';
 import type { Illustration, Point } from '../kit';
 import {
-  BOTTLE_CAP,
   createBalloon,
-  createBottleCap,
   createDeflatedBalloon,
   createSkewer,
   createStraw,
   SKEWER,
   STRAW,
 } from '../parts';
+import {
+  AXLE_HEIGHT,
+  AXLE_LENGTH,
+  BEARING_LENGTH,
+  createAxleRod,
+  createBearing,
+  createCapWheel,
+  createPiercedCaps,
+  DECK_HEIGHT,
+  markRodCuts,
+  turnChassisUpright,
+  WHEEL_Z,
+} from './shared/cap-wheel-chassis';
+import { createCornerCutout } from './shared/corner-cutout';
 
-const BASE = { length: 16, width: 8, thickness: sheetStocks.cardboard.thickness };
+const BASE = { length: 16, width: 8 };
 const AXLE_X_POSITIONS = [-5, 5];
-const AXLE_HEIGHT = BASE.thickness + STRAW.radius;
-const AXLE_LENGTH = 12;
-const BEARING_LENGTH = 9;
-const WHEEL_Z = 4.8;
-const DECK_HEIGHT = AXLE_HEIGHT + BOTTLE_CAP.radius;
+const WHEEL_COLOR = palette.blue;
 const NOZZLE_LENGTH = 12;
 const BALLOON_MOUTH_X = -3;
 // From the standard viewpoint, the inflated balloon hides its own neck.
@@ -50,33 +52,8 @@ function createBase(): Object3D {
   return createRectangularSheet(BASE.length, BASE.width, { stock: 'cardboard' });
 }
 
-function createBearing(x: number): Object3D {
-  return createGroup(
-    placeObject(createStraw({ length: BEARING_LENGTH }), {
-      position: [x, BASE.thickness, 0],
-      rotation: [0, 90, 0],
-    }),
-    ...[-2.3, 2.3].map((z) => createTapeBridge(STRAW.radius, { position: [x, BASE.thickness, z] })),
-  );
-}
-
-function createAxleRod(x: number, z = 0): Object3D {
-  return placeObject(createSkewer({ length: AXLE_LENGTH }), {
-    position: [x, AXLE_HEIGHT - SKEWER.radius, z],
-    rotation: [0, 90, 0],
-  });
-}
-
-/** Creates a wheel whose flat side is at `z` and faces the base. */
-function createWheel(x: number, z: number): Object3D {
-  return placeObject(createBottleCap({ isOpenSideUp: true, hasHole: true }), {
-    position: [x, AXLE_HEIGHT, z],
-    rotation: [90 * Math.sign(z), 0, 0],
-  });
-}
-
 function createWheels(z: number): Object3D[] {
-  return AXLE_X_POSITIONS.map((x) => createWheel(x, z));
+  return AXLE_X_POSITIONS.map((x) => createCapWheel(x, z, WHEEL_COLOR));
 }
 
 /** Creates the base with its bearings and axles, underside up. */
@@ -89,7 +66,7 @@ function createChassis(): Object3D {
 
 function createUprightCar(): Object3D {
   const car = createGroup(createChassis(), ...createWheels(WHEEL_Z), ...createWheels(-WHEEL_Z));
-  return placeObject(car, { position: [0, DECK_HEIGHT, 0], rotation: [180, 0, 0] });
+  return turnChassisUpright(car);
 }
 
 /** Creates the straw and balloon, with the balloon's mouth at x = 0. */
@@ -122,17 +99,6 @@ export function createBalloonRacer(): Object3D {
   return createGroup(createUprightCar(), createMountedJet(balloon));
 }
 
-/** Starts a centered `rod` at x = 0 and marks a cut across it at `cutLength`. */
-function markCut(rod: Object3D, rodLength: number, cutLength: number, z: number): Object3D {
-  return createGroup(
-    placeObject(rod, { position: [rodLength / 2, 0, z] }),
-    createCutLine([
-      [cutLength, 0.8, z - 0.8],
-      [cutLength, 0.8, z + 0.9],
-    ]),
-  );
-}
-
 export const cover: Illustration = () => ({
   objects: [createBalloonRacer()],
   viewpoint: INFLATED_VIEWPOINT,
@@ -140,30 +106,15 @@ export const cover: Illustration = () => ({
 
 export const steps: Illustration[] = [
   () => ({
-    objects: [
-      createSheet(createRectanglePoints(20, 12, [2, -2]), { stock: 'cardboard' }),
-      createCutLine(
-        convertToPoints(
-          [
-            [8, 4],
-            [8, -4],
-            [-8, -4],
-          ],
-          BASE.thickness,
-        ),
-      ),
-      createBadge([8, BASE.thickness, -4], 'scissors'),
-      createDimension([-8, 0, 4], [8, 0, 4], '16 cm', { offset: [0, 0, 1.8] }),
-      createDimension([-8, 0, -4], [-8, 0, 4], '8 cm', { offset: [-2.4, 0, 0] }),
-    ],
+    objects: [createCornerCutout(BASE.length, BASE.width, { stock: 'cardboard' })],
     viewpoint: viewpoints.high,
   }),
   () => ({
     objects: [
-      ...[0, 1.6].map((z) => markCut(createStraw(), STRAW.length, BEARING_LENGTH, z)),
-      markCut(createStraw({ color: palette.purple }), STRAW.length, NOZZLE_LENGTH, 6.4),
+      ...[0, 1.6].map((z) => markRodCuts(createStraw(), STRAW.length, [BEARING_LENGTH], z)),
+      markRodCuts(createStraw({ color: palette.purple }), STRAW.length, [NOZZLE_LENGTH], 6.4),
       ...[8, 9.6].map((z) =>
-        markCut(createSkewer({ hasPoint: true }), SKEWER.length, AXLE_LENGTH, z),
+        markRodCuts(createSkewer({ hasPoint: true }), SKEWER.length, [AXLE_LENGTH], z),
       ),
       createDimension([0, 0, -2], [BEARING_LENGTH, 0, -2], '9 cm'),
       createDimension([0, 0, 11.6], [AXLE_LENGTH, 0, 11.6], '12 cm'),
@@ -174,22 +125,13 @@ export const steps: Illustration[] = [
   () => ({
     objects: [
       createBase(),
-      markNew(...AXLE_X_POSITIONS.map(createBearing)),
+      markNew(...AXLE_X_POSITIONS.map((x) => createBearing(x))),
       ...[-8, 5].map((x) =>
         createDimension([x, 0, 5.6], [x + 3, 0, 5.6], '3 cm', { labelOffsetPx: [-40, 80] }),
       ),
     ],
   }),
-  () => ({
-    objects: convertToPoints(createRectanglePoints(5, 5), 0).flatMap(([x, , z]) => [
-      markNew(placeObject(createBottleCap(), { position: [x, 0, z] })),
-      createDot([x, BOTTLE_CAP.height, z], { radius: SKEWER.radius }),
-      createArrow([
-        [x, 3.4, z],
-        [x, 1.6, z],
-      ]),
-    ]),
-  }),
+  () => ({ objects: createPiercedCaps(WHEEL_COLOR) }),
   () => ({
     objects: [
       createBase(),

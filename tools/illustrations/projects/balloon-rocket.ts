@@ -22,12 +22,12 @@ import type { Illustration, Point } from '../kit';
 import {
   BALLOON,
   createBalloon,
-  createBlock,
   createStraw,
   mirrorObject,
   STRAW,
   translateObject,
 } from '../parts';
+import { CHAIR, createChair } from './shared/chair';
 
 const STRING_STYLE = { color: palette.charcoal, radius: 0.1 };
 const GUIDE_LENGTH = 10;
@@ -94,16 +94,11 @@ function createExhaust(): Object3D {
   );
 }
 
-/** Creates a miniature chair that faces +X, with the lower rail of its back at the origin. */
-function createChair(): Object3D {
-  const legs = createGroup(
-    createBlock([0.9, 17, 0.9], [0, -11.4, 3.4], palette.cork),
-    createBlock([0.9, 8, 0.9], [6.6, -11.4, 3.4], palette.cork),
-  );
+/** Creates a miniature chair that faces +X, with the string tied to its lower rail at the origin. */
+function createAnchorChair(): Object3D {
+  const chair = translateObject(createChair(), [0, -CHAIR.railHeights[0], CHAIR.legOffset]);
   return createGroup(
-    mirrorObject(legs, 'z'),
-    createBlock([8, 0.9, 8], [3.4, -3.8, 0], palette.wood, 0.3),
-    ...[-0.6, 4].map((y) => createBlock([0.5, 1.2, 6.8], [0, y, 0], palette.wood)),
+    placeObject(chair, { rotation: [0, 90, 0], scale: 0.21 }),
     createCord(createRingPoints([0, 0, 0], 'z', 0.72), STRING_STYLE),
     createKnot([-0.9, 0, 0], { ...STRING_STYLE, radius: 0.16 }),
   );
@@ -148,7 +143,7 @@ export const steps: Illustration[] = [
     objects: [
       mirrorObject(
         createGroup(
-          translateObject(createChair(), [17, 0, 0]),
+          translateObject(createAnchorChair(), [17, 0, 0]),
           createArrow([
             [17, 9, 0],
             [24, 9, 0],

@@ -35,7 +35,7 @@ import {
   SLOT_START,
 } from './shared/spectroscope-box';
 
-const { halfWidth: RIGHT, height: TOP, halfDepth: FRONT } = CEREAL_BOX;
+const { halfWidth: RIGHT_X, height: TOP_Y, halfDepth: FRONT_Z } = CEREAL_BOX;
 const SLOT_VIEW = {
   viewpoint: [0.8, 0.15, 1],
   closeUp: { center: [3, 16, 0], radius: 9 },
@@ -104,8 +104,8 @@ export const cover: Illustration = () => ({
   objects: [
     createFinishedBox(),
     createSlottedCd(),
-    createSpectrum(TOP + 9),
-    createLightBeam([-20, SLIT_HEIGHT, 0], [-RIGHT, SLIT_HEIGHT, 0], 2.6, 0.6),
+    createSpectrum(TOP_Y + 9),
+    createLightBeam([-20, SLIT_HEIGHT, 0], [-RIGHT_X, SLIT_HEIGHT, 0], 2.6, 0.6),
   ],
   viewpoint: [-0.4, 0.9, 1],
 });
@@ -114,15 +114,15 @@ export const steps: Illustration[] = [
   () => ({
     objects: [createOpenCerealBox()],
     viewpoint: [0.1, 1, 1],
-    closeUp: { center: [0, TOP - 3, 0], radius: 10.5 },
+    closeUp: { center: [0, TOP_Y - 3, 0], radius: 10.5 },
   }),
   () => ({
     objects: [
       createClosedCerealBox(),
       markNew(...createLidTapes()),
       createArrow([
-        [0, TOP + 5, 0],
-        [0, TOP + 0.5, 0],
+        [0, TOP_Y + 5, 0],
+        [0, TOP_Y + 0.5, 0],
       ]),
     ],
   }),
@@ -133,24 +133,24 @@ export const steps: Illustration[] = [
       ...[SLOT_END, SLOT_START].map((point) =>
         createDot(point, { normal: [0, 0, 1], radius: 0.28, color: palette.action }),
       ),
-      createDimension([RIGHT, TOP, FRONT], SLOT_START, '3 cm', {
+      createDimension([RIGHT_X, TOP_Y, FRONT_Z], SLOT_START, '3 cm', {
         offset: [1.4, 0, 0],
         labelOffsetPx: [110, 0],
       }),
-      createDimension([RIGHT - 7, TOP, FRONT], SLOT_END, '7 cm', {
+      createDimension([RIGHT_X - 7, TOP_Y, FRONT_Z], SLOT_END, '7 cm', {
         offset: [-1, 0, 0],
         labelOffsetPx: [-110, 0],
       }),
-      createDimension(SLOT_END, [RIGHT, TOP - 7, FRONT], '7 cm', { offset: [0, -1.4, 0] }),
+      createDimension(SLOT_END, [RIGHT_X, TOP_Y - 7, FRONT_Z], '7 cm', { offset: [0, -1.4, 0] }),
     ],
     viewpoint: [0.12, 0.25, 1],
-    closeUp: { center: [2.8, 15, FRONT], radius: 10 },
+    closeUp: { center: [2.8, 15, FRONT_Z], radius: 10 },
   }),
   () => ({
     objects: [
       createTapedBox(),
       createCutLine(SLOT_PATH),
-      createBadge([RIGHT, TOP - 3, -FRONT], 'scissors', [110, 0]),
+      createBadge([RIGHT_X, TOP_Y - 3, -FRONT_Z], 'scissors', [110, 0]),
     ],
     ...SLOT_VIEW,
   }),
@@ -158,8 +158,8 @@ export const steps: Illustration[] = [
     objects: [
       createSlottedBox(),
       markNew(createPeephole()),
-      createBadge([PEEPHOLE_X - 1, TOP, 0], 'scissors', [-170, -130]),
-      createDimension([PEEPHOLE_X, TOP, -4.4], [RIGHT, TOP, -4.4], '6 cm', {
+      createBadge([PEEPHOLE_X - 1, TOP_Y, 0], 'scissors', [-170, -130]),
+      createDimension([PEEPHOLE_X, TOP_Y, -4.4], [RIGHT_X, TOP_Y, -4.4], '6 cm', {
         labelOffsetPx: [20, -75],
       }),
     ],
@@ -170,8 +170,8 @@ export const steps: Illustration[] = [
       createSlottedBox(),
       createPeephole(),
       markNew(createSlitWindow()),
-      createBadge([-RIGHT, SLIT_HEIGHT - 0.5, 0], 'scissors', [0, 130]),
-      createDimension([-RIGHT, TOP, -4.2], [-RIGHT, SLIT_HEIGHT, -4.2], '6 cm', {
+      createBadge([-RIGHT_X, SLIT_HEIGHT - 0.5, 0], 'scissors', [0, 130]),
+      createDimension([-RIGHT_X, TOP_Y, -4.2], [-RIGHT_X, SLIT_HEIGHT, -4.2], '6 cm', {
         labelOffsetPx: [-110, 0],
       }),
     ],
@@ -183,7 +183,7 @@ export const steps: Illustration[] = [
       createPeephole(),
       createSlitWindow(),
       markNew(...createSlitFlaps()),
-      createLabel([-RIGHT, SLIT_HEIGHT, -2.6], '1 mm', [-150, 0]),
+      createLabel([-RIGHT_X, SLIT_HEIGHT, -2.6], '1 mm', [-150, 0]),
     ],
     ...SLIT_VIEW,
   }),
@@ -192,8 +192,8 @@ export const steps: Illustration[] = [
       createFinishedBox(),
       markNew(createSlottedCd()),
       createArrow([
-        [19, TOP + 2.4, 0],
-        [14, TOP - 0.5, 0],
+        [19, TOP_Y + 2.4, 0],
+        [14, TOP_Y - 0.5, 0],
       ]),
     ],
     viewpoint: [-0.1, 0.6, 1],
@@ -213,8 +213,8 @@ export const steps: Illustration[] = [
         ],
         { color: palette.orange },
       ),
-      createSpectrum(TOP + 3),
-      createBadge([PEEPHOLE_X, TOP + 5.4, 0], 'eye'),
+      createSpectrum(TOP_Y + 3),
+      createBadge([PEEPHOLE_X, TOP_Y + 5.4, 0], 'eye'),
     ],
     viewpoint: [-0.35, 0.35, 1],
   }),

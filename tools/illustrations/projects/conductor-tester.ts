@@ -34,13 +34,13 @@ import {
   TESTER_BOARD,
 } from './shared/tester-circuit';
 
-const CARDBOARD = { stock: 'cardboard' } as const;
+const CARDBOARD_STYLE = { stock: 'cardboard' } as const;
 const VIEWPOINT: Point = [0.2, 0.95, 1];
 
 function createBoardScene(...objects: Object3D[]): IllustrationScene {
   return {
     objects: [
-      createRectangularSheet(TESTER_BOARD.length, TESTER_BOARD.width, CARDBOARD),
+      createRectangularSheet(TESTER_BOARD.length, TESTER_BOARD.width, CARDBOARD_STYLE),
       ...objects,
     ],
     viewpoint: VIEWPOINT,
@@ -108,9 +108,9 @@ export const cover: Illustration = () => createBoardScene(createClosedCircuit())
 export const steps: Illustration[] = [
   () => ({
     objects: [
-      createMeasuredSheet(TESTER_BOARD.length, TESTER_BOARD.width, CARDBOARD),
+      createMeasuredSheet(TESTER_BOARD.length, TESTER_BOARD.width, CARDBOARD_STYLE),
       translateObject(
-        createMeasuredSheet(BULB_STRIP.length, BULB_STRIP.width, CARDBOARD),
+        createMeasuredSheet(BULB_STRIP.length, BULB_STRIP.width, CARDBOARD_STYLE),
         [-5.5, 0, -12.5],
       ),
       createBadge([3, 0, -12], 'scissors'),

@@ -11,6 +11,7 @@ import {
   createLathe,
   createRingPoints,
   createRotationArrow,
+  invertObject,
   markNew,
   palette,
   placeObject,
@@ -57,10 +58,7 @@ function createSkinTape(): Object3D {
 
 /** Turns parts that are positioned on an upright cup, so that the rim is at y = 0. */
 function invertCup(...objects: Object3D[]): Object3D {
-  return placeObject(createGroup(...objects), {
-    position: [0, CUP.height, 0],
-    rotation: [180, 0, 0],
-  });
+  return invertObject(createGroup(...objects), CUP.height);
 }
 
 function createPopper(): Object3D {

@@ -22,7 +22,8 @@ import {
   viewpoints,
 } from '../kit';
 import type { Illustration, Point } from '../kit';
-import { createPaperCup, createPen, CUP, PEN, translateObject } from '../parts';
+import { createPaperCup, CUP } from '../parts';
+import { createWritingPen } from './shared/writing-pen';
 
 const STRING_STYLE = { color: palette.purple, radius: 0.14 };
 const AXIS_HEIGHT = CUP.topRadius;
@@ -112,10 +113,7 @@ export const steps: Illustration[] = [
         ),
         createDot([index * 11, CUP.height, 0], { radius: 0.25 }),
       ]),
-      placeObject(translateObject(createPen(), [-PEN.length / 2, -PEN.radius, 0]), {
-        position: [11, CUP.height + 0.1, 0],
-        rotation: [0, 0, -125],
-      }),
+      createWritingPen([11, CUP.height + 0.1, 0]),
       createArrow([
         [0, 15, 0],
         [0, 10, 0],

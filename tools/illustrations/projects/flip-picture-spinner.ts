@@ -25,20 +25,19 @@ import {
   placeObject,
   viewpoints,
 } from '../kit';
-import type { Illustration, Point, Point2 } from '../kit';
+import type { Illustration, Point2 } from '../kit';
 import {
-  createPen,
   createPencil,
   mirrorObject,
   mirrorOutline,
-  PEN,
   PENCIL,
   smoothOutline,
   translateObject,
 } from '../parts';
+import { createWritingPen } from './shared/writing-pen';
 
 const CARD_SIZE = 7;
-const CARD = { stock: 'card', color: palette.white } as const;
+const CARD_STYLE = { stock: 'card', color: palette.white } as const;
 const INK_HEIGHT = 0.12;
 const HANDLE_LENGTH = 16;
 
@@ -75,7 +74,7 @@ function createBowlDrawing(): Object3D {
 }
 
 function createCard(...drawings: Object3D[]): Object3D {
-  return createGroup(createRectangularSheet(CARD_SIZE, CARD_SIZE, CARD), ...drawings);
+  return createGroup(createRectangularSheet(CARD_SIZE, CARD_SIZE, CARD_STYLE), ...drawings);
 }
 
 function createCardPair(...secondDrawings: Object3D[]): Object3D[] {
@@ -83,13 +82,6 @@ function createCardPair(...secondDrawings: Object3D[]): Object3D[] {
     translateObject(createCard(createFishDrawing()), [-4.2, 0, 0]),
     translateObject(createCard(...secondDrawings), [4.2, 0, 0]),
   ];
-}
-
-function createDrawingPen(tip: Point): Object3D {
-  return placeObject(translateObject(createPen({ length: 9 }), [-4.5, -PEN.radius, 0]), {
-    position: tip,
-    rotation: [0, 0, -120],
-  });
 }
 
 function createHandle(): Object3D {
@@ -146,7 +138,7 @@ export const cover: Illustration = () => ({
 export const steps: Illustration[] = [
   () => ({
     objects: [
-      createSheet(createRectanglePoints(17, 10, [1.5, -1.5]), CARD),
+      createSheet(createRectanglePoints(17, 10, [1.5, -1.5]), CARD_STYLE),
       createCutLine(
         convertToPoints(
           [
@@ -173,11 +165,14 @@ export const steps: Illustration[] = [
     viewpoint: viewpoints.high,
   }),
   () => ({
-    objects: [...createCardPair(), createDrawingPen([-2.7, INK_HEIGHT, 0])],
+    objects: [...createCardPair(), createWritingPen([-2.7, INK_HEIGHT, 0], { length: 9 })],
     viewpoint: viewpoints.high,
   }),
   () => ({
-    objects: [...createCardPair(createBowlDrawing()), createDrawingPen([7, INK_HEIGHT, 0])],
+    objects: [
+      ...createCardPair(createBowlDrawing()),
+      createWritingPen([7, INK_HEIGHT, 0], { length: 9 }),
+    ],
     viewpoint: viewpoints.high,
   }),
   () => ({

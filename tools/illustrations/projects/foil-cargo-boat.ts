@@ -31,8 +31,9 @@ import {
   repeatAroundY,
   translateObject,
 } from '../parts';
+import { createCoinStack } from './shared/coin-stack';
 
-const FOIL = { stock: 'foil' } as const;
+const FOIL_STYLE = { stock: 'foil' } as const;
 const HALF_FLOOR = 2.5;
 const WALL_HEIGHT = 2;
 const HALF_SHEET = HALF_FLOOR + WALL_HEIGHT;
@@ -56,7 +57,7 @@ function createHull(stage: keyof typeof FOLD_STAGES, { hasNewCorners = false } =
       [reach, height],
     ],
     2 * HALF_FLOOR,
-    FOIL,
+    FOIL_STYLE,
   );
   const wallTops: Point[] = [
     [reach, height, HALF_FLOOR],
@@ -68,25 +69,18 @@ function createHull(stage: keyof typeof FOLD_STAGES, { hasNewCorners = false } =
         [corner, top],
         [corner, addPoints(corner, cornerOffset)],
       ],
-      FOIL,
+      FOIL_STYLE,
     ),
   );
   const cornerFlap = createGroup(...cornerFolds);
   return createGroup(
-    createRectangularSheet(2 * HALF_FLOOR, 2 * HALF_FLOOR, FOIL),
+    createRectangularSheet(2 * HALF_FLOOR, 2 * HALF_FLOOR, FOIL_STYLE),
     repeatAroundY(createGroup(wall, hasNewCorners ? markNew(cornerFlap) : cornerFlap), 4),
   );
 }
 
-function createCoinStack([x, z]: Point2, coinCount: number): Object3D {
-  const coins = Array.from({ length: coinCount }, (_, index) =>
-    translateObject(createCoin(), [
-      x + 0.08 * (index % 2),
-      WATER_LEVEL + 0.35 + index * COIN.thickness,
-      z,
-    ]),
-  );
-  return createGroup(...coins);
+function createCargo([x, z]: Point2, coinCount: number): Object3D {
+  return translateObject(createCoinStack(coinCount), [x, WATER_LEVEL + 0.35, z]);
 }
 
 // The floor is drawn at the surface, because a lower floor would show water inside the hull.
@@ -114,7 +108,7 @@ export const cover: Illustration = () => ({
     createRipples(),
     createFloatingBoat(),
     ...createRectanglePoints(2 * COIN.radius, 2 * COIN.radius).map((center) =>
-      createCoinStack(center, 3),
+      createCargo(center, 3),
     ),
   ],
   viewpoint: [0.62, 1.15, 1],
@@ -124,7 +118,7 @@ export const cover: Illustration = () => ({
 export const steps: Illustration[] = [
   () => ({
     objects: [
-      createSheet(createRectanglePoints(14, 12, [2.5, -1.5]), FOIL),
+      createSheet(createRectanglePoints(14, 12, [2.5, -1.5]), FOIL_STYLE),
       createCutLine(
         convertToPoints(
           [
@@ -191,8 +185,8 @@ export const steps: Illustration[] = [
       createSmallBasin(),
       createFloatingBoat(),
       markNew(
-        createCoinStack([-0.35, 0], 1),
-        translateObject(createCoinStack([0.35, -0.2], 1), [0, COIN.thickness, 0]),
+        createCargo([-0.35, 0], 1),
+        translateObject(createCargo([0.35, -0.2], 1), [0, COIN.thickness, 0]),
         translateObject(createCoin(), [0, 13.5, 0]),
       ),
       createArrow([

@@ -32,13 +32,13 @@ interface Hoop {
   color: string;
 }
 
-function getRadius({ stripLength }: Hoop): number {
+function getHoopRadius({ stripLength }: Hoop): number {
   return (stripLength - OVERLAP) / (2 * Math.PI);
 }
 
 /** Creates a hoop that stands on the ground, with its axis along X and its taped seam on top. */
 function createHoop(hoop: Hoop): Object3D {
-  const radius = getRadius(hoop);
+  const radius = getHoopRadius(hoop);
   const band = createBentSheet(createArcPoints(radius, 90, 450, [0, radius]), STRIP_WIDTH, {
     stock: 'card',
     color: hoop.color,
@@ -51,7 +51,7 @@ function createHoop(hoop: Hoop): Object3D {
 }
 
 function createCurlArrow(hoop: Hoop): Object3D {
-  const radius = getRadius(hoop);
+  const radius = getHoopRadius(hoop);
   return createRotationArrow([hoop.x + 1.4, radius, 0], 'x', radius + 1, {
     startAngle: -130,
     endAngle: -10,
@@ -70,7 +70,7 @@ function createFuselage(): Object3D {
 }
 
 function createJoint(hoop: Hoop): Object3D {
-  const radius = getRadius(hoop);
+  const radius = getHoopRadius(hoop);
   const center: Point = [hoop.x, radius, 0];
   return createTapeStrip(
     [

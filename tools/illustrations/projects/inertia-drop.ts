@@ -1,16 +1,9 @@
 import type { Object3D } from 'three';
 import {
-  convertToPoints,
   createArrow,
-  createBadge,
-  createCutLine,
-  createDimension,
   createGroup,
   createHand,
-  createPenLine,
-  createRectanglePoints,
   createRectangularSheet,
-  createSheet,
   createTapeStrip,
   markNew,
   palette,
@@ -29,6 +22,8 @@ import {
   lightenColor,
   translateObject,
 } from '../parts';
+import { createCornerCutout } from './shared/corner-cutout';
+import { createDiagonalLines } from './shared/diagonals';
 
 const VIEWPOINT: Point = [0.3, 0.5, 1];
 const CARD_SIZE = 10;
@@ -36,13 +31,7 @@ const CARD_THICKNESS = sheetStocks.card.thickness;
 const CARD_STYLE = { stock: 'card', color: lightenColor(palette.green, 0.3) } as const;
 
 function createCard(position: Point): Object3D {
-  const corner = CARD_SIZE / 2;
-  const diagonals = [-corner, corner].map((z) =>
-    createPenLine([
-      [-corner, CARD_THICKNESS, z],
-      [corner, CARD_THICKNESS, -z],
-    ]),
-  );
+  const diagonals = createDiagonalLines(CARD_SIZE / 2, CARD_THICKNESS);
   return translateObject(
     createGroup(createRectangularSheet(CARD_SIZE, CARD_SIZE, CARD_STYLE), ...diagonals),
     position,
@@ -90,15 +79,7 @@ export const cover: Illustration = () => ({
 
 export const steps: Illustration[] = [
   () => ({
-    objects: [
-      createSheet(createRectanglePoints(17, 13, [3.5, -1.5]), CARD_STYLE),
-      createCutLine(
-        convertToPoints(createRectanglePoints(CARD_SIZE, CARD_SIZE).slice(0, 3), CARD_THICKNESS),
-      ),
-      createBadge([5, CARD_THICKNESS, -5], 'scissors'),
-      createDimension([-5, 0, 6.6], [5, 0, 6.6], '10 cm'),
-      createDimension([-7.6, 0, -5], [-7.6, 0, 5], '10 cm'),
-    ],
+    objects: [createCornerCutout(CARD_SIZE, CARD_SIZE, CARD_STYLE)],
     viewpoint: viewpoints.high,
   }),
   () => ({

@@ -62,7 +62,7 @@ function createPour({ x }: Chime): Object3D {
 }
 
 /** Creates a hand with a pen whose blunt end touches the left jar. */
-function createHeldMallet(): Object3D {
+function createStrikingPen(): Object3D {
   const pen = translateObject(createPen({ color: palette.red }), [PEN.length / 2, -PEN.radius, 0]);
   const hand = createHand([PEN.length - 3, 0, 0.3], { wristDirection: [1, -0.75, 0] });
   return placeObject(createGroup(pen, hand), {
@@ -99,7 +99,7 @@ function createMusicNote(position: Point, color: string): Object3D {
 export const cover: Illustration = () => ({
   objects: [
     ...CHIMES.map(createFilledChime),
-    createHeldMallet(),
+    createStrikingPen(),
     createMusicNote([-9, 14, 0], palette.orange),
     createMusicNote([-4.5, 15.5, 0], palette.pink),
     createMusicNote([12.5, 6, 0], palette.purple),
@@ -118,7 +118,7 @@ export const steps: Illustration[] = [
   () => ({
     objects: [
       ...createEmptyJars(),
-      createHeldMallet(),
+      createStrikingPen(),
       ...[-13.5, 12.5].map((x) => createMusicNote([x, 8, 0], palette.orange)),
     ],
     viewpoint: VIEWPOINT,
@@ -148,7 +148,7 @@ export const steps: Illustration[] = [
   () => ({
     objects: [
       ...CHIMES.map(createFilledChime),
-      createHeldMallet(),
+      createStrikingPen(),
       createMusicNote([-13.5, 11, 0], palette.orange),
       createMusicNote([12.5, 2.5, 0], palette.purple),
       createLabel([HIGH_NOTE.x, -3.4, 0], 'Ding!'),

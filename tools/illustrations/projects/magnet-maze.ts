@@ -22,13 +22,12 @@ import {
   createMagnet,
   createPaperClip,
   createPaperPlate,
-  createPen,
   createPrintedText,
   createStarOutline,
   MAGNET,
-  PEN,
   translateObject,
 } from '../parts';
+import { createWritingPen } from './shared/writing-pen';
 
 const SURFACE_CENTER: Point = [0, 0.16, 0];
 const RING_RADII = { outer: 7.9, middle: 5, inner: 2.3 };
@@ -115,11 +114,6 @@ function createHeldMagnet(pole: Point): Object3D {
   );
 }
 
-function createDrawingPen(tip: Point): Object3D {
-  const pen = translateObject(createPen(), [-PEN.length / 2, -PEN.radius, 0]);
-  return placeObject(pen, { position: tip, rotation: [0, 0, -125] });
-}
-
 function createSolutionArrow(): Object3D {
   return createArrow([
     ...createRingPoints(SURFACE_CENTER, 'y', 6.45, -65, -170),
@@ -144,7 +138,7 @@ export const steps: Illustration[] = [
     objects: [
       createPaperPlate(),
       createOuterRing(palette.action),
-      createDrawingPen([RING_RADII.outer, 0.2, 0]),
+      createWritingPen([RING_RADII.outer, 0.2, 0]),
     ],
     viewpoint: PLATE_VIEWPOINT,
   }),

@@ -13,7 +13,8 @@ import {
   placeObject,
 } from '../kit';
 import type { Illustration, Point, Point2 } from '../kit';
-import { BOOK, COIN, createBookStack, createCoin, translateObject } from '../parts';
+import { BOOK, createBookStack, createCoin, translateObject } from '../parts';
+import { createCoinStack } from './shared/coin-stack';
 
 // Alternate folds have different tones, because the lighting alone barely separates them.
 const FOLD_COLORS = ['#C9C6E0', palette.paper];
@@ -56,14 +57,11 @@ function createDeck(height: number): Object3D {
 
 /** Creates a stack of coins that rests on two adjacent ridges. */
 function createLoad(x: number, coinCount: number): Object3D {
-  const coins = Array.from({ length: coinCount }, (_, index) =>
-    translateObject(createCoin(), [
-      x + 0.15 * (index % 2),
-      DECK_HEIGHT + PLEAT_HEIGHT + index * COIN.thickness,
-      PLEAT_PITCH / 2,
-    ]),
-  );
-  return createGroup(...coins);
+  return translateObject(createCoinStack(coinCount), [
+    x,
+    DECK_HEIGHT + PLEAT_HEIGHT,
+    PLEAT_PITCH / 2,
+  ]);
 }
 
 function createSaggingSheet(): Object3D {

@@ -1,6 +1,5 @@
 import type { Object3D } from 'three';
 import {
-  convertToPoints,
   createArrow,
   createBadge,
   createCurvedArrow,
@@ -19,17 +18,18 @@ import {
 } from '../kit';
 import type { Illustration, Point } from '../kit';
 import { createPaperClip, translateObject } from '../parts';
+import { createCornerCutout } from './shared/corner-cutout';
 
 // The flat strip lies along X: blades from -9 to -1, body from -1 to 1 and tail from 1 to 9.
-const PAPER = { color: palette.orange };
-const PAPER_BACK = { color: palette.yellow };
+const PAPER_STYLE = { color: palette.orange };
+const PAPER_BACK_STYLE = { color: palette.yellow };
 const MARK_HEIGHT = 0.06;
 const FOLDED_ANGLE = 177;
 const BLADE_ANGLE = 75;
 const FLIGHT_VIEWPOINT: Point = [0.8, 0.62, -1];
 
 function createStrip(): Object3D {
-  return createRectangularSheet(18, 6, PAPER);
+  return createRectangularSheet(18, 6, PAPER_STYLE);
 }
 
 function createBlades(angle: number): Object3D[] {
@@ -42,7 +42,7 @@ function createBlades(angle: number): Object3D[] {
         [-9, 0.1 * side],
       ],
       angle * side,
-      angle * side > 0 ? PAPER_BACK : PAPER,
+      angle * side > 0 ? PAPER_BACK_STYLE : PAPER_STYLE,
     ),
   );
 }
@@ -59,7 +59,7 @@ function createBody(): Object3D {
       [1, 3],
       [-1, 3],
     ],
-    PAPER,
+    PAPER_STYLE,
   );
 }
 
@@ -73,7 +73,7 @@ function createTailFlaps(angle: number): Object3D[] {
         [1, 3 * side],
       ],
       angle + side,
-      PAPER_BACK,
+      PAPER_BACK_STYLE,
     ),
   );
 }
@@ -95,22 +95,7 @@ export const cover: Illustration = () => ({
 
 export const steps: Illustration[] = [
   () => ({
-    objects: [
-      createSheet(createRectanglePoints(22, 11, [2, -2.5]), PAPER),
-      createCutLine(
-        convertToPoints(
-          [
-            [9, 3],
-            [9, -3],
-            [-9, -3],
-          ],
-          MARK_HEIGHT,
-        ),
-      ),
-      createBadge([9, 0, -3], 'scissors'),
-      createDimension([-9, 0, 4.8], [9, 0, 4.8], '18 cm'),
-      createDimension([-11.4, 0, -3], [-11.4, 0, 3], '6 cm'),
-    ],
+    objects: [createCornerCutout(18, 6, PAPER_STYLE)],
     viewpoint: viewpoints.high,
   }),
   () => ({
@@ -128,7 +113,7 @@ export const steps: Illustration[] = [
   () => ({
     objects: [
       ...createBlades(0),
-      createSheet(createRectanglePoints(10, 6, [4, 0]), PAPER),
+      createSheet(createRectanglePoints(10, 6, [4, 0]), PAPER_STYLE),
       ...[-1, 1].map((side) =>
         createCutLine([
           [1, MARK_HEIGHT, 3 * side],

@@ -16,6 +16,7 @@ import {
   createSurface,
   createTapeStrip,
   createTapeWrap,
+  invertObject,
   markEffect,
   markNew,
   palette,
@@ -49,10 +50,10 @@ function createScreenCover(): Object3D {
 /** Creates the short tube, upright on its screen. */
 function createScreenTube(): Object3D {
   const tube = createGroup(createCardboardTube({ length: SHORT_LENGTH }), createScreenCover());
-  return placeObject(tube, { position: [0, SHORT_LENGTH, 0], rotation: [180, 0, 0] });
+  return invertObject(tube, SHORT_LENGTH);
 }
 
-function createCamera(): Object3D {
+function createPinholeTube(): Object3D {
   return createGroup(
     createScreenTube(),
     createTubeCover(SHORT_LENGTH, createFoilSurface()),
@@ -73,12 +74,12 @@ function createLightShield(): Object3D {
 }
 
 /** Turns upright `objects` so that the pinhole end points to +X. */
-function layViewerParts(...objects: Object3D[]): Object3D {
+function rotateViewerParts(...objects: Object3D[]): Object3D {
   return placeObject(createGroup(...objects), { rotation: [0, 0, -90] });
 }
 
 function createViewer(): Object3D {
-  return layViewerParts(createCamera(), createEyeTube(), createLightShield());
+  return rotateViewerParts(createPinholeTube(), createEyeTube(), createLightShield());
 }
 
 /** Creates a miniature window with a tree outside, centered on the origin and facing +Z. */
@@ -178,7 +179,7 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      createCamera(),
+      createPinholeTube(),
       createPiercingPen([0, SHORT_LENGTH + 0.6, 0]),
       createLabel([0.4, SHORT_LENGTH, 0], 'Tiny hole', [300, -40]),
     ],
@@ -186,13 +187,13 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      translateObject(layViewerParts(createCamera(), createEyeTube(3.5)), [1.5, 8, 0]),
+      translateObject(rotateViewerParts(createPinholeTube(), createEyeTube(3.5)), [1.5, 8, 0]),
       createArrow([
         [-8, 11.6, 0],
         [-2, 11.6, 0],
       ]),
-      layViewerParts(
-        createCamera(),
+      rotateViewerParts(
+        createPinholeTube(),
         createEyeTube(),
         markNew(createTapeWrap([0, 0, 0], 'y', CARDBOARD_TUBE.radius + 0.16)),
       ),
@@ -201,7 +202,7 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      layViewerParts(createCamera(), createEyeTube(), markNew(createLightShield())),
+      rotateViewerParts(createPinholeTube(), createEyeTube(), markNew(createLightShield())),
       createRotationArrow([-2, 0, 0], 'x', 3.6, { startAngle: -50, endAngle: 140 }),
     ],
   }),

@@ -24,7 +24,6 @@ import {
 import type { Illustration, Point } from '../kit';
 import {
   CHOPSTICK,
-  createBlock,
   createChopstick,
   createCoin,
   createPaperCup,
@@ -36,6 +35,7 @@ import {
   THREAD_SPOOL,
   translateObject,
 } from '../parts';
+import { CHAIR, createChair } from './shared/chair';
 import { createCutStrings } from './shared/cut-strings';
 
 /** Lower than a real seat, so that the cups stay legible. */
@@ -48,7 +48,7 @@ const LOAD_Z = -5;
 const HANGING_CUP: Point = [0, 13, ROPE_RADIUS];
 const STRING_STYLE = { color: palette.charcoal, radius: 0.15 };
 const LIFT_VIEW = {
-  viewpoint: [0.75, 0.35, 1],
+  viewpoint: [0.55, 0.3, 1],
   closeUp: { center: [0, 17, 0], radius: 19.5 },
 } as const;
 
@@ -73,16 +73,10 @@ function createMountedAxle(): Object3D {
 }
 
 function createChairs(): Object3D {
-  const legs = createGroup(
-    createBlock([2.2, SEAT_HEIGHT - 1, 2.2], [9, 0, 9], palette.cork, 0.5),
-    createBlock([2.2, SEAT_HEIGHT + 22, 2.2], [9, 0, -10.5], palette.cork, 0.5),
-  );
-  const chair = createGroup(
-    mirrorObject(legs, 'x'),
-    createBlock([24, 2, 24], [0, SEAT_HEIGHT - 2, 0], palette.wood, 0.6),
-    createBlock([18, 7, 1.2], [0, SEAT_HEIGHT + 13, -10.5], palette.wood, 0.4),
-  );
-  return mirrorObject(translateObject(chair, [HALF_GAP + 12, 0, -9.5]), 'x');
+  const scale = SEAT_HEIGHT / CHAIR.seatHeight;
+  const halfSeatSize = (scale * CHAIR.seatSize) / 2;
+  const position: Point = [HALF_GAP + halfSeatSize, 0, 2.1 - halfSeatSize];
+  return mirrorObject(placeObject(createChair(), { position, scale }), 'x');
 }
 
 function createHandle(): Object3D {

@@ -11,6 +11,7 @@ import {
   createRingPoints,
   createTapePatch,
   createTapeStrip,
+  invertObject,
   markNew,
   palette,
   placeObject,
@@ -113,10 +114,7 @@ function createFunnel(): Object3D {
     ),
   );
   const funnel = createGroup(createBottlePiece('top'), createEdgeTape(0));
-  return createGroup(
-    placeObject(funnel, { position: [0, FUNNEL_TOP, 0], rotation: [180, 0, 0] }),
-    ...tabs,
-  );
+  return createGroup(invertObject(funnel, FUNNEL_TOP), ...tabs);
 }
 
 function createGaugeInRain(waterLevel: number): Object3D {

@@ -28,7 +28,6 @@ import type { Illustration, Point } from '../kit';
 import {
   BOTTLE_CAP,
   COIN,
-  createCoin,
   createStretchedBand,
   createTorus,
   mirrorObject,
@@ -48,6 +47,7 @@ import {
   turnChassisUpright,
   WHEEL_Z,
 } from './shared/cap-wheel-chassis';
+import { createCoinStack } from './shared/coin-stack';
 import { createCornerCutout } from './shared/corner-cutout';
 
 const HALF_LENGTH = 6;
@@ -123,11 +123,9 @@ function createBallast(): Object3D[] {
     [0, tapeTop, 0],
   ];
   return [-2.75, 2.75].map((z) => {
-    const coins = [0, 1, 2].map((index) =>
-      translateObject(createCoin({ color: palette.steel }), [0, index * COIN.thickness, 0]),
-    );
+    const coins = createCoinStack(3, palette.steel);
     const tape = mirrorObject(createTapeStrip(halfProfile, [0, 0, 0.9]), 'x');
-    return translateObject(createGroup(...coins, tape), [REAR_AXLE_X, DECK_HEIGHT, z]);
+    return translateObject(createGroup(coins, tape), [REAR_AXLE_X, DECK_HEIGHT, z]);
   });
 }
 

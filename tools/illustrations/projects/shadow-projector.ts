@@ -18,6 +18,7 @@ import {
   createSheet,
   createSurface,
   createTapeWrap,
+  invertObject,
   makeTranslucent,
   markNew,
   palette,
@@ -65,10 +66,10 @@ function createStar(): Object3D {
 
 /** Creates the tube with the film and the star at y = 0, and its open end up. */
 function createInvertedTube(): Object3D {
-  return placeObject(createGroup(createCardboardTube(), createFilmCover(), createStar()), {
-    position: [0, TUBE_LENGTH, 0],
-    rotation: [180, 0, 0],
-  });
+  return invertObject(
+    createGroup(createCardboardTube(), createFilmCover(), createStar()),
+    TUBE_LENGTH,
+  );
 }
 
 function createApertureCover(): Object3D {

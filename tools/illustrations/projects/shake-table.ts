@@ -25,9 +25,9 @@ import type { Illustration, Point, SheetStyle } from '../kit';
 import { createMarker, MARKER, mirrorObject, translateObject } from '../parts';
 import { createMeasuredSheet } from './shared/measured-sheet';
 
-const CARDBOARD = { stock: 'cardboard' } as const;
+const CARDBOARD_STYLE = { stock: 'cardboard' } as const;
 // The towers have their own color, so that they stand out against the boards.
-const TOWER_CARDBOARD = { ...CARDBOARD, color: palette.teal };
+const TOWER_CARDBOARD_STYLE = { ...CARDBOARD_STYLE, color: palette.teal };
 const BOARD = { length: 20, width: 10, thickness: sheetStocks.cardboard.thickness };
 const STRIP = { length: 28, width: 4 };
 const LEG_LENGTH = STRIP.length / 2;
@@ -41,7 +41,7 @@ const WIDE_POSITION: Point = [2, DECK_HEIGHT, -2.5];
 const VIEWPOINT: Point = [0.42, 0.45, 1];
 
 function createBoard(topHeight: number): Object3D {
-  return translateObject(createRectangularSheet(BOARD.length, BOARD.width, CARDBOARD), [
+  return translateObject(createRectangularSheet(BOARD.length, BOARD.width, CARDBOARD_STYLE), [
     0,
     topHeight - BOARD.thickness,
     0,
@@ -95,7 +95,7 @@ function createFrame(baseWidth: number): Object3D {
   const footX = baseWidth / 2 - BOARD.thickness;
   const leg = createSheet(
     createRectanglePoints(LEG_LENGTH, STRIP.width, [LEG_LENGTH / 2, 0]),
-    TOWER_CARDBOARD,
+    TOWER_CARDBOARD_STYLE,
   );
   const angle = Math.acos(footX / LEG_LENGTH);
   const ridgeY = LEG_LENGTH * Math.sin(angle);
@@ -108,7 +108,7 @@ function createFrame(baseWidth: number): Object3D {
       [0, ridgeY, 0.02 - STRIP.width / 2],
       [0, ridgeY, STRIP.width / 2 - 0.02],
       BOARD.thickness,
-      TOWER_CARDBOARD.color,
+      TOWER_CARDBOARD_STYLE.color,
     ),
   );
 }
@@ -135,7 +135,7 @@ function createTower(baseWidth: number, position: Point, tilt = 0): Object3D {
   );
 }
 
-function createQuake(): Object3D {
+function createShakingTable(): Object3D {
   return createGroup(
     createPlatform(),
     ...createBaseTapes(),
@@ -160,11 +160,14 @@ function createCutPair(length: number, width: number, style: SheetStyle): Object
   ];
 }
 
-export const cover: Illustration = () => ({ objects: [createQuake()], viewpoint: VIEWPOINT });
+export const cover: Illustration = () => ({
+  objects: [createShakingTable()],
+  viewpoint: VIEWPOINT,
+});
 
 export const steps: Illustration[] = [
   () => ({
-    objects: createCutPair(BOARD.length, BOARD.width, CARDBOARD),
+    objects: createCutPair(BOARD.length, BOARD.width, CARDBOARD_STYLE),
     viewpoint: viewpoints.high,
   }),
   () => ({
@@ -197,12 +200,12 @@ export const steps: Illustration[] = [
   }),
   () => ({ objects: [createPlatform(), markNew(...createBaseTapes())], viewpoint: VIEWPOINT }),
   () => ({
-    objects: createCutPair(STRIP.length, STRIP.width, TOWER_CARDBOARD),
+    objects: createCutPair(STRIP.length, STRIP.width, TOWER_CARDBOARD_STYLE),
     viewpoint: viewpoints.high,
   }),
   () => ({
     objects: [
-      createRectangularSheet(STRIP.length, STRIP.width, TOWER_CARDBOARD),
+      createRectangularSheet(STRIP.length, STRIP.width, TOWER_CARDBOARD_STYLE),
       createFoldLine([
         [0, BOARD.thickness, -STRIP.width],
         [0, BOARD.thickness, STRIP.width],
@@ -241,7 +244,7 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      createQuake(),
+      createShakingTable(),
       createHand([9.4, DECK_HEIGHT - 0.1, -1], { wristDirection: [1, 0.15, 0] }),
     ],
     viewpoint: VIEWPOINT,

@@ -1,6 +1,5 @@
 import type { Object3D } from 'three';
 import {
-  alignObject,
   createArrow,
   createBadge,
   createCutLine,
@@ -8,7 +7,6 @@ import {
   createDot,
   createGroup,
   createHand,
-  createPenLine,
   createRectangularSheet,
   createRotationArrow,
   createSheet,
@@ -20,17 +18,10 @@ import {
   viewpoints,
 } from '../kit';
 import type { Illustration, Point, Point2 } from '../kit';
-import {
-  COIN,
-  createCoin,
-  createPen,
-  createPencil,
-  PEN,
-  PENCIL,
-  repeatAroundY,
-  translateObject,
-} from '../parts';
+import { COIN, createCoin, createPencil, PENCIL, repeatAroundY, translateObject } from '../parts';
 import { createCornerCutout } from './shared/corner-cutout';
+import { createDiagonalLines } from './shared/diagonals';
+import { createWritingPen } from './shared/writing-pen';
 
 const SQUARE_SIZE = 10;
 const THICKNESS = sheetStocks.cardboard.thickness;
@@ -50,27 +41,17 @@ const OCTAGON: Point2[] = [
 // From a higher viewpoint, the disc hides the tip.
 const LOW_VIEWPOINT: Point = [0.2, 0.24, 1];
 
-/** Draws both diagonals, out to `extent` along X and Z. */
-function createDiagonals(extent: number): Object3D[] {
-  return [-extent, extent].map((z) =>
-    createPenLine([
-      [-extent, THICKNESS, z],
-      [extent, THICKNESS, -z],
-    ]),
-  );
-}
-
 function createMarkedSquare(): Object3D {
   return createGroup(
     createRectangularSheet(SQUARE_SIZE, SQUARE_SIZE, { stock: 'cardboard' }),
-    ...createDiagonals(SQUARE_SIZE / 2),
+    ...createDiagonalLines(SQUARE_SIZE / 2, THICKNESS),
   );
 }
 
 function createDisc(): Object3D {
   return createGroup(
     createSheet(OCTAGON, { stock: 'cardboard' }),
-    ...createDiagonals(3.5),
+    ...createDiagonalLines(3.5, THICKNESS),
     createDot([0, THICKNESS, 0], { radius: 0.28 }),
   );
 }
@@ -149,12 +130,7 @@ export const steps: Illustration[] = [
   () => ({
     objects: [
       createMarkedSquare(),
-      alignObject(
-        translateObject(createPen(), [-PEN.length / 2, -PEN.radius, 0]),
-        [4.6, THICKNESS, 4.6],
-        [9, 8, 2],
-        [-1, 0, 0],
-      ),
+      createWritingPen([4.6, THICKNESS, 4.6], { direction: [4.4, 7.6, -2.6] }),
     ],
     viewpoint: viewpoints.high,
   }),

@@ -5,7 +5,6 @@ import {
   createBadge,
   createCurvedArrow,
   createCurvedSheet,
-  createCutLine,
   createDimension,
   createGroup,
   createHand,
@@ -23,13 +22,14 @@ import {
 } from '../kit';
 import type { Illustration, IllustrationScene, Point, SheetStyle } from '../kit';
 import { BOTTLE, createBlock, translateObject } from '../parts';
+import { createDiagonalCutSquare } from './shared/diagonals';
 import { createMeasuredSheet } from './shared/measured-sheet';
 import { createSqueezedBottle } from './shared/squeezed-bottle';
 import { createTable } from './shared/table';
 
 // Parts are built upright along Y, and each scene tilts them.
-const TUBE_PAPER = { color: palette.water };
-const ROCKET_PAPER = { color: palette.red };
+const TUBE_PAPER_STYLE = { color: palette.water };
+const ROCKET_PAPER_STYLE = { color: palette.red };
 const LAUNCH_TUBE = { radius: 1.1, length: 15, bottom: BOTTLE.height - 2 };
 const ROCKET = { radius: 1.28, roundLength: 9, length: 13 };
 const FIN_SIZE = 4;
@@ -52,11 +52,10 @@ function createSeamTape(radius: number, length: number): Object3D {
 }
 
 function createLaunchTube(): Object3D {
-  return translateObject(createPaperTube(LAUNCH_TUBE.radius, LAUNCH_TUBE.length, TUBE_PAPER), [
-    0,
-    LAUNCH_TUBE.bottom,
-    0,
-  ]);
+  return translateObject(
+    createPaperTube(LAUNCH_TUBE.radius, LAUNCH_TUBE.length, TUBE_PAPER_STYLE),
+    [0, LAUNCH_TUBE.bottom, 0],
+  );
 }
 
 function createSeals(): Object3D {
@@ -85,7 +84,7 @@ function createLauncher(squeezeRatio = 0): Object3D {
 
 function createBody(length: number): Object3D {
   return createGroup(
-    createPaperTube(ROCKET.radius, length, ROCKET_PAPER),
+    createPaperTube(ROCKET.radius, length, ROCKET_PAPER_STYLE),
     createSeamTape(ROCKET.radius, length),
   );
 }
@@ -95,7 +94,7 @@ function createNose(): Object3D {
   const round = createRingPoints([0, ROCKET.roundLength, 0], 'y', ROCKET.radius);
   const flat = round.map(([x, , z]): Point => [x * 1.4, ROCKET.length - 1.9, z * 0.2]);
   return createGroup(
-    createLoft([round, flat], ROCKET_PAPER.color),
+    createLoft([round, flat], ROCKET_PAPER_STYLE.color),
     createBlock([3.8, 2, 0.8], [0, ROCKET.length - 2, 0], palette.tape, 0.35),
   );
 }
@@ -109,7 +108,7 @@ function createFins(): Object3D[] {
         [radius + FIN_SIZE, 0],
         [radius, -FIN_SIZE],
       ],
-      TUBE_PAPER,
+      TUBE_PAPER_STYLE,
     );
     const tape = createBlock([1.1, 1.6, 0.16], [radius + 0.5, 0.5, 0.02], palette.tape, 0.03);
     return placeObject(createGroup(placeObject(fin, { rotation: [90, 0, 0] }), tape), {
@@ -136,11 +135,7 @@ function createFinSquare(x: number): Object3D {
   const half = FIN_SIZE / 2;
   return translateObject(
     createGroup(
-      createRectangularSheet(FIN_SIZE, FIN_SIZE, TUBE_PAPER),
-      createCutLine([
-        [-half, 0.06, half],
-        [half, 0.06, -half],
-      ]),
+      createDiagonalCutSquare(FIN_SIZE, TUBE_PAPER_STYLE),
       createDimension([-half, 0, half + 1], [half, 0, half + 1], '4 cm'),
     ),
     [x, 0, 0],
@@ -153,9 +148,12 @@ export const cover: Illustration = () =>
 export const steps: Illustration[] = [
   () => ({
     objects: [
-      createMeasuredSheet(20, LAUNCH_TUBE.length, TUBE_PAPER),
+      createMeasuredSheet(20, LAUNCH_TUBE.length, TUBE_PAPER_STYLE),
       markNew(
-        translateObject(createRectangularSheet(10, LAUNCH_TUBE.length, ROCKET_PAPER), [17.5, 0, 0]),
+        translateObject(
+          createRectangularSheet(10, LAUNCH_TUBE.length, ROCKET_PAPER_STYLE),
+          [17.5, 0, 0],
+        ),
       ),
       createDimension([12.5, 0, 9.5], [22.5, 0, 9.5], '10 cm'),
       createBadge([11.2, 0, -10.5], 'scissors'),
@@ -191,7 +189,9 @@ export const steps: Illustration[] = [
     createTiltedScene(
       createBody(ROCKET.roundLength),
       markNew(createNose()),
-      makeTranslucent(createBlock([3.7, 2, 0.1], [0, ROCKET.length, 0], ROCKET_PAPER.color, 0.03)),
+      makeTranslucent(
+        createBlock([3.7, 2, 0.1], [0, ROCKET.length, 0], ROCKET_PAPER_STYLE.color, 0.03),
+      ),
       createCurvedArrow([-2.3, 14.6, 0], [-2.3, 11.4, 0], [-1.4, 0, 0]),
       createDimension([2.7, ROCKET.length, 0], [2.7, ROCKET.length + 2, 0], '2 cm', {
         labelOffsetPx: [70, 90],

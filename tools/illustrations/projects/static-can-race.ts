@@ -1,7 +1,6 @@
 import type { Object3D } from 'three';
 import {
   createArrow,
-  createChildHead,
   createCurvedArrow,
   createDimension,
   createGroup,
@@ -15,7 +14,8 @@ import {
   viewpoints,
 } from '../kit';
 import type { Illustration, Point } from '../kit';
-import { CAN, createCan, translateObject } from '../parts';
+import { CAN, createCan } from '../parts';
+import { createCenteredHead, createMeasuredBalloon } from './shared/balloon-charging';
 import { createTiedBalloon } from './shared/tied-balloon';
 
 const BALLOON_STYLE = { radius: 7.5, color: palette.purple };
@@ -85,18 +85,12 @@ export const steps: Illustration[] = [
     viewpoint: [-0.12, 1.1, 1],
   }),
   () => ({
-    objects: [
-      markNew(createTiedBalloon([0, 13, 0], 0, BALLOON_STYLE)),
-      createDimension([-7.5, 23, 0], [7.5, 23, 0], '15 cm'),
-    ],
+    objects: createMeasuredBalloon(BALLOON_STYLE),
     viewpoint: viewpoints.front,
   }),
   () => ({
     objects: [
-      placeObject(translateObject(createChildHead({ mouth: 'smile' }), [4.7, -2, 0]), {
-        rotation: [0, -70, 0],
-        scale: 1.4,
-      }),
+      createCenteredHead(-70),
       createTiedBalloon([8.6, 11.8, -1], 125, BALLOON_STYLE),
       createCurvedArrow([-8, 8.5, 0], [-1, 16, 0], [-1.2, 1.2, 0], { isDoubleEnded: true }),
       createLabel([16, -1, 0], '10 times'),

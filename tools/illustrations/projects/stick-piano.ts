@@ -1,7 +1,6 @@
 import type { Object3D } from 'three';
 import {
   addPoints,
-  alignObject,
   createArrow,
   createDimension,
   createGroup,
@@ -15,17 +14,9 @@ import {
   placeObject,
 } from '../kit';
 import type { Illustration, Point } from '../kit';
-import {
-  BOOK,
-  CRAFT_STICK,
-  createBook,
-  createCraftStick,
-  createPen,
-  createPrintedText,
-  PEN,
-  translateObject,
-} from '../parts';
+import { BOOK, CRAFT_STICK, createBook, createCraftStick, createPrintedText } from '../parts';
 import { createTable } from './shared/table';
+import { createWritingPen } from './shared/writing-pen';
 
 interface PianoKey {
   label: string;
@@ -136,12 +127,7 @@ export const steps: Illustration[] = [
   () => ({
     objects: [
       ...KEYS.map(createKey),
-      alignObject(
-        translateObject(createPen(), [-PEN.length / 2, -PEN.radius, 0]),
-        [3, 0.3, 6.2],
-        [2, -0.3, 6.9],
-        [1, 0, 0],
-      ),
+      createWritingPen([3, 0.3, 6.2], { direction: [1, 0.6, -0.7] }),
     ],
     viewpoint: [0.1, 1.6, 1],
   }),

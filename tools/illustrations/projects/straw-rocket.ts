@@ -6,7 +6,6 @@ import {
   createBentSheet,
   createChildHead,
   createCurvedArrow,
-  createCutLine,
   createDimension,
   createGroup,
   createLoft,
@@ -27,10 +26,11 @@ import {
 } from '../kit';
 import type { Illustration, Point } from '../kit';
 import { createPen, createStraw, PEN, STRAW, translateObject } from '../parts';
+import { createDiagonalCutSquare } from './shared/diagonals';
 
 // The rocket's axis is X. Its open end is at x = 0.
-const PAPER = { color: palette.red };
-const FIN_PAPER = { color: palette.water };
+const PAPER_STYLE = { color: palette.red };
+const FIN_PAPER_STYLE = { color: palette.water };
 const BODY_RADIUS = 0.55;
 const TUBE_LENGTH = 12;
 const NOSE_X = 10.5;
@@ -41,7 +41,7 @@ const LAUNCH_ANGLE = 32;
 
 function createTubeBody(length: number): Object3D {
   return createGroup(
-    placeObject(createBentSheet(createArcPoints(BODY_RADIUS, 0, 360), length, PAPER), {
+    placeObject(createBentSheet(createArcPoints(BODY_RADIUS, 0, 360), length, PAPER_STYLE), {
       position: [length / 2, 0, 0],
       rotation: [0, 90, 0],
     }),
@@ -63,7 +63,7 @@ function createNose(): Object3D {
     ]),
   );
   return createGroup(
-    createLoft(rows, PAPER.color),
+    createLoft(rows, PAPER_STYLE.color),
     translateObject(createRoundedBox([1.7, 0.5, 1.65], palette.tape, 0.22), [NOSE_X - 0.85, 0, 0]),
   );
 }
@@ -74,11 +74,7 @@ function createSealedBody(): Object3D {
 
 function createFinSquare(): Object3D {
   return createGroup(
-    createRectangularSheet(FIN_SIZE, FIN_SIZE, FIN_PAPER),
-    createCutLine([
-      [-1.5, 0.06, 1.5],
-      [1.5, 0.06, -1.5],
-    ]),
+    createDiagonalCutSquare(FIN_SIZE, FIN_PAPER_STYLE),
     createBadge([1.8, 0, -1.8], 'scissors'),
   );
 }
@@ -90,7 +86,7 @@ function createFin(): Object3D {
       [FIN_SIZE, FIN_ROOT_RADIUS],
       [0, FIN_ROOT_RADIUS + FIN_SIZE],
     ],
-    FIN_PAPER,
+    FIN_PAPER_STYLE,
   );
 }
 
@@ -113,12 +109,12 @@ function createLauncher(tipX: number): Object3D {
   return translateObject(createStraw(), [tipX - STRAW.length / 2, -STRAW.radius, 0]);
 }
 
-function tiltUpward(...objects: Object3D[]): Object3D {
+function rotateToLaunchAngle(...objects: Object3D[]): Object3D {
   return placeObject(createGroup(...objects), { rotation: [55, 0, LAUNCH_ANGLE] });
 }
 
 export const cover: Illustration = () => ({
-  objects: [tiltUpward(createRocket(), createLauncher(7))],
+  objects: [rotateToLaunchAngle(createRocket(), createLauncher(7))],
   viewpoint: viewpoints.front,
   hasGroundShadow: false,
 });
@@ -126,7 +122,7 @@ export const cover: Illustration = () => ({
 export const steps: Illustration[] = [
   () => ({
     objects: [
-      markNew(createRectangularSheet(TUBE_LENGTH, 5, PAPER)),
+      markNew(createRectangularSheet(TUBE_LENGTH, 5, PAPER_STYLE)),
       createDimension([-6, 0, 3.8], [6, 0, 3.8], '12 cm'),
       createDimension([-7.6, 0, -2.5], [-7.6, 0, 2.5], '5 cm'),
       createBadge([6, 0, -2.5], 'scissors'),
@@ -144,7 +140,9 @@ export const steps: Illustration[] = [
     objects: [
       createTubeBody(7.5),
       markNew(createNose()),
-      makeTranslucent(createSheet(createRectanglePoints(1.5, 1.6, [NOSE_X + 0.75, 0]), PAPER)),
+      makeTranslucent(
+        createSheet(createRectanglePoints(1.5, 1.6, [NOSE_X + 0.75, 0]), PAPER_STYLE),
+      ),
       createCurvedArrow([11.8, 0.5, 0], [9.3, 0.7, 0], [0, 1.3, 0]),
       createDimension([NOSE_X, 0, 1.15], [TUBE_LENGTH, 0, 1.15], '1.5 cm', {
         labelOffsetPx: [-40, 90],
@@ -173,7 +171,7 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      tiltUpward(
+      rotateToLaunchAngle(
         createRocket(),
         createLauncher(7),
         createArrow([

@@ -38,7 +38,7 @@ import {
 } from '../parts';
 
 // The bug is built flat with its head toward -Z. Hanging scenes turn -Z to point up.
-const CARD = { stock: 'card', color: palette.red } as const;
+const CARD_STYLE = { stock: 'card', color: palette.red } as const;
 const CARD_TOP = sheetStocks.card.thickness;
 const STRING_STYLE = { color: palette.blue, radius: 0.12 };
 const PEN_COLOR = palette.green;
@@ -54,7 +54,7 @@ function createOvalPoints(startAngle = 0, endAngle = 352.5): Point2[] {
 }
 
 function createCard(): Object3D {
-  return createSheet(createOvalPoints(), CARD);
+  return createSheet(createOvalPoints(), CARD_STYLE);
 }
 
 function createBug(): Object3D {
@@ -176,7 +176,10 @@ export const cover: Illustration = () =>
 export const steps: Illustration[] = [
   () => ({
     objects: [
-      createRectangularSheet(11, 13, { ...CARD, color: lightenColor(CARD.color, 0.35) }),
+      createRectangularSheet(11, 13, {
+        ...CARD_STYLE,
+        color: lightenColor(CARD_STYLE.color, 0.35),
+      }),
       createCutLine(closePath(convertToPoints(createOvalPoints(), CARD_TOP))),
       createBadge([3.2, CARD_TOP, -3.4], 'scissors'),
       createDimension([-4, 0, 7.8], [4, 0, 7.8], '8 cm'),

@@ -1,8 +1,6 @@
 import { MathUtils } from 'three';
 import type { Object3D } from 'three';
 import {
-  addPoints,
-  alignObject,
   createArrow,
   createBadge,
   createDot,
@@ -13,6 +11,7 @@ import {
   createSphere,
   createSurface,
   createTapeStrip,
+  invertObject,
   markEffect,
   markNew,
   palette,
@@ -22,16 +21,15 @@ import type { Illustration, Point, Point2 } from '../kit';
 import {
   createBlock,
   createPaperPlate,
-  createPen,
   createPencil,
   createPrintedText,
   createRuler,
   PAPER_PLATE,
-  PEN,
   PENCIL,
   repeatAroundY,
   translateObject,
 } from '../parts';
+import { createWritingPen } from './shared/writing-pen';
 
 const DIAL_HEIGHT = PAPER_PLATE.height + 0.1;
 const GNOMON_LENGTH = 13;
@@ -48,7 +46,7 @@ const [FIRST_MARK] = HOUR_MARKS;
 const LAST_MARK = HOUR_MARKS[4];
 
 function createDial(): Object3D {
-  return placeObject(createPaperPlate(), { position: [0, DIAL_HEIGHT, 0], rotation: [180, 0, 0] });
+  return invertObject(createPaperPlate(), DIAL_HEIGHT);
 }
 
 function createGnomon(): Object3D {
@@ -141,11 +139,6 @@ function createHourMark({ hour, angle }: { hour: string; angle: number }): Objec
     ),
     { rotation: [0, angle, 0] },
   );
-}
-
-function createWritingPen(tip: Point): Object3D {
-  const pen = translateObject(createPen(), [-PEN.length / 2, -PEN.radius, 0]);
-  return alignObject(pen, tip, addPoints(tip, [1, 1.3, -0.4]), [-1, 0, 0]);
 }
 
 export const cover: Illustration = () => ({

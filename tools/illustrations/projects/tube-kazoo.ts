@@ -79,7 +79,7 @@ function createKazoo(): Object3D {
   });
 }
 
-function createSinger(): Object3D {
+function createHummingHead(): Object3D {
   return placeObject(createChildHead({ color: skinTones.dark }), {
     position: [0.5, 0.7, 0],
     scale: 1.5,
@@ -141,7 +141,7 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      createSinger(),
+      createHummingHead(),
       createKazoo(),
       createSoundWaves([12.5, 0, 0], [19, 0, 0]),
       createLabel([11, 7, 0], 'Doo, doo!'),
@@ -150,7 +150,7 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      createSinger(),
+      createHummingHead(),
       createKazoo(),
       createHand([CARDBOARD_TUBE.length + 0.1, 0, 0], {
         pose: 'point',

@@ -83,12 +83,12 @@ function createMountingTape(): Object3D[] {
 }
 
 /** Returns 1 for a level that descends to the right, and -1 for one that descends to the left. */
-function getDirection(levelIndex: number): number {
+function getDescentDirection(levelIndex: number): number {
   return levelIndex % 2 === 0 ? 1 : -1;
 }
 
 function placeOnLevel(levelIndex: number, angle: number, ...objects: Object3D[]): Object3D {
-  const direction = getDirection(levelIndex);
+  const direction = getDescentDirection(levelIndex);
   return placeObject(createGroup(...objects), {
     position: [
       (-direction * TRACK_LENGTH) / 4,
@@ -104,7 +104,7 @@ function createRamp(levelIndex: number): Object3D {
     levelIndex,
     RAMP_ANGLE,
     createTrack(),
-    createEndWall(-getDirection(levelIndex)),
+    createEndWall(-getDescentDirection(levelIndex)),
     ...createMountingTape(),
   );
 }
@@ -262,8 +262,8 @@ export const steps: Illustration[] = [
           index,
           RAMP_ANGLE,
           createArrow([
-            [-2 * getDirection(index), -1, TRACK_RADIUS],
-            [4 * getDirection(index), -1, TRACK_RADIUS],
+            [-2 * getDescentDirection(index), -1, TRACK_RADIUS],
+            [4 * getDescentDirection(index), -1, TRACK_RADIUS],
           ]),
         ),
       ),

@@ -3,7 +3,6 @@ import type { Object3D } from 'three';
 import {
   createArcPoints,
   createArrow,
-  createChildHead,
   createCurvedArrow,
   createDimension,
   createGroup,
@@ -31,6 +30,7 @@ import {
   darkenColor,
   translateObject,
 } from '../parts';
+import { createCenteredHead, createMeasuredBalloon } from './shared/balloon-charging';
 import { createTiedBalloon } from './shared/tied-balloon';
 
 const VIEWPOINT: Point = [0.15, 0.5, 1];
@@ -86,10 +86,7 @@ function createHeldBalloon(center: Point, angle: number): Object3D {
 
 /** Creates a head, centered on the origin, whose hair rises toward the upper right. */
 function createChargedHead(): Object3D {
-  const head = placeObject(translateObject(createChildHead({ mouth: 'smile' }), [4.7, -2, 0]), {
-    rotation: [0, -75, 0],
-    scale: 1.4,
-  });
+  const head = createCenteredHead(-75);
   const strands = createRingPoints([0, 0, 0.8], 'z', 7, 20, 90).map((root) =>
     createRod(
       root,
@@ -115,10 +112,7 @@ export const cover: Illustration = () => ({ objects: createBentStream(), viewpoi
 
 export const steps: Illustration[] = [
   () => ({
-    objects: [
-      markNew(createTiedBalloon([0, 13, 0], 0, BALLOON_STYLE)),
-      createDimension([-BALLOON_RADIUS, 23, 0], [BALLOON_RADIUS, 23, 0], '15 cm'),
-    ],
+    objects: createMeasuredBalloon(BALLOON_STYLE),
     viewpoint: viewpoints.front,
     hasGroundShadow: false,
   }),

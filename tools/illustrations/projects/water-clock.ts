@@ -1,7 +1,6 @@
 import type { Object3D } from 'three';
 import {
   addPoints,
-  alignObject,
   createArrow,
   createBadge,
   createDimension,
@@ -25,11 +24,10 @@ import {
   createBottle,
   createEllipsoid,
   createGloss,
-  createPen,
   createTimer,
-  PEN,
   translateObject,
 } from '../parts';
+import { createWritingPen } from './shared/writing-pen';
 
 const VIEWPOINT: Point = [0.35, 0.4, 1];
 const HOLE: Point = [BOTTLE.radius, 3.4, 0];
@@ -109,12 +107,7 @@ export const steps: Illustration[] = [
   () => ({
     objects: [
       createClock(),
-      alignObject(
-        translateObject(createPen(), [-PEN.length / 2, -PEN.radius, 0]),
-        [0.9, START_LEVEL, SCALE_Z],
-        [12, 19, 9],
-        [-1, 0, 0],
-      ),
+      createWritingPen([0.9, START_LEVEL, SCALE_Z], { direction: [2, 1, 1] }),
       createLabel([-0.9, START_LEVEL, SCALE_Z], '0', [-170, 0]),
     ],
     viewpoint: VIEWPOINT,

@@ -24,16 +24,15 @@ import {
 import type { CordStyle, Illustration, Point } from '../kit';
 import {
   BOOK,
-  createBlock,
   createBookStack,
   createPaperClip,
   createPaperCup,
   createStringRoll,
   CUP,
   getCupRadius,
-  mirrorObject,
   translateObject,
 } from '../parts';
+import { CHAIR, createChair } from './shared/chair';
 
 const LINE_STYLE: CordStyle = { color: palette.orange, radius: 0.12 };
 const ROOM_LINE_STYLE: CordStyle = { ...LINE_STYLE, radius: 0.45 };
@@ -79,17 +78,11 @@ function createHangingCarrier(position: Point, scale = 1): Object3D {
 }
 
 /** Creates a chair that faces -X, with its near back post on the Y axis. */
-function createChair(): Object3D {
-  const legs = createGroup(
-    createBlock([3.5, 82, 3.5], [0, 0, 17], palette.cork, 0.8),
-    createBlock([3.5, 42, 3.5], [-33, 0, 17], palette.cork, 0.8),
-  );
-  const chair = createGroup(
-    mirrorObject(legs, 'z'),
-    createBlock([40, 3.5, 40], [-17, 41, 0], palette.wood, 1.2),
-    ...[55, 72].map((y) => createBlock([2, 7, 34], [0, y, 0], palette.wood, 0.6)),
-  );
-  return translateObject(chair, [0, 0, -17]);
+function createAnchorChair(): Object3D {
+  return placeObject(createChair(), {
+    position: [-CHAIR.legOffset, 0, -CHAIR.legOffset],
+    rotation: [0, -90, 0],
+  });
 }
 
 function createHighKnot(): Object3D {
@@ -113,7 +106,7 @@ function createAnchorBooks(): Object3D {
 
 function createTautLine(): Object3D {
   return createGroup(
-    createChair(),
+    createAnchorChair(),
     createHighKnot(),
     createCord([HIGH_ANCHOR, LOW_ANCHOR], ROOM_LINE_STYLE),
   );
@@ -195,7 +188,7 @@ export const steps: Illustration[] = [
   }),
   () => ({
     objects: [
-      createChair(),
+      createAnchorChair(),
       markNew(createHighKnot()),
       createCord(
         [

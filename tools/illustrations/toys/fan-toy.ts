@@ -4,6 +4,7 @@ import {
   createBadge,
   createGroup,
   createSphere,
+  invertObject,
   markEffect,
   palette,
   placeObject,
@@ -18,7 +19,7 @@ import {
   createSwitch,
   translateObject,
 } from '../parts';
-import { detachPart, showWorkbench } from './shared/actions';
+import { detachPart, createDisassemblyScene } from './shared/actions';
 import { createWirePair } from './shared/circuit-board';
 import {
   createClosedShell,
@@ -79,13 +80,13 @@ function createMotorWires(): Object3D {
   );
 }
 
-function turnFaceUp(piece: Object3D): Object3D {
-  return placeObject(piece, { position: [0, fan.height, 0], rotation: [180, 0, 0] });
+function invertPiece(piece: Object3D): Object3D {
+  return invertObject(piece, fan.height);
 }
 
 function createFaceUpCase(): Object3D {
   return createGroup(
-    turnFaceUp(createGroup(createClosedShell(fan), createFittedMotor())),
+    invertPiece(createGroup(createClosedShell(fan), createFittedMotor())),
     createBlock([2, 0.7, 1.4], [-2.5, fan.height - 0.2, 0], palette.red, 0.3),
   );
 }
@@ -99,7 +100,7 @@ export const cover: Illustration = () => {
   return {
     objects: [
       placeOnGround(
-        placeObject(createGroup(createFaceUpCase(), turnFaceUp(createBlades())), {
+        placeObject(createGroup(createFaceUpCase(), invertPiece(createBlades())), {
           rotation: [90, 0, 98],
         }),
       ),
@@ -114,23 +115,23 @@ export const cover: Illustration = () => {
 };
 
 export const steps: Illustration[] = [
-  () => showWorkbench(createBlades(), createShellBatteryRemoval(fan)),
+  () => createDisassemblyScene(createBlades(), createShellBatteryRemoval(fan)),
   () => ({
     objects: [
       createFaceUpCase(),
-      detachPart(turnFaceUp(createBlades()), [0, 7.5, 0], [HEAD_X, 5.6, 0]),
+      detachPart(invertPiece(createBlades()), [0, 7.5, 0], [HEAD_X, 5.6, 0]),
     ],
   }),
-  () => showWorkbench(createShellScrewRemoval(fan)),
+  () => createDisassemblyScene(createShellScrewRemoval(fan)),
   () =>
-    showWorkbench(
+    createDisassemblyScene(
       createShellOpening(fan, [0, 8.5, 0]),
       createFittedMotor(),
       createFittedSwitch(),
       createMotorWires(),
     ),
   () =>
-    showWorkbench(
+    createDisassemblyScene(
       createFrontHalf(fan),
       detachPart(createGroup(createFittedMotor(), createMotorWires()), [0, 8, 0], [HEAD_X, 1.2, 0]),
       detachPart(createFittedSwitch(), [-2, 7, 0], [-2.5, 1.2, 0]),

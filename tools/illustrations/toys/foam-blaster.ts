@@ -137,12 +137,12 @@ function createBentDart(): Object3D {
   );
 }
 
-function showBlaster(...objects: Object3D[]): IllustrationScene {
+function createBlasterScene(...objects: Object3D[]): IllustrationScene {
   return { objects: [createBlasterShell(), ...objects], viewpoint: SIDE_VIEWPOINT };
 }
 
 export const cover: Illustration = () =>
-  showBlaster(
+  createBlasterScene(
     createTrigger(),
     createJamDoor(),
     createSight(),
@@ -151,7 +151,7 @@ export const cover: Illustration = () =>
 
 export const steps: Illustration[] = [
   () =>
-    showBlaster(
+    createBlasterScene(
       createTrigger(),
       createJamDoor(),
       createSight(),
@@ -162,7 +162,7 @@ export const steps: Illustration[] = [
       createOffsetArrow([9, 7, 0], [5, 0, 0]),
     ),
   () =>
-    showBlaster(
+    createBlasterScene(
       markNew(createTrigger()),
       createJamDoor(),
       createSight(),
@@ -173,14 +173,14 @@ export const steps: Illustration[] = [
       createAirPuff([14, BARREL_HEIGHT, 0], [20, BARREL_HEIGHT, 0]),
     ),
   () =>
-    showBlaster(
+    createBlasterScene(
       createTrigger(),
       createSight(),
       detachPart(createJamDoor(), [-5.6, 0, 0], [-3.6, 16.4, 0]),
       detachPart(createBentDart(), [0, 6.5, 0], [0.3, 14.6, 0]),
     ),
   () =>
-    showBlaster(
+    createBlasterScene(
       createTrigger(),
       createJamDoor(),
       detachPart(createSight(), [7, 5, 0], [5.4, 15, 0]),

@@ -28,7 +28,7 @@ import {
   lightenColor,
   translateObject,
 } from '../parts';
-import { detachPart, showWorkbench } from './shared/actions';
+import { detachPart, createDisassemblyScene } from './shared/actions';
 import { createBatteryRemoval, createEmptyCompartment } from './shared/battery-compartment';
 
 const AXIS_HEIGHT = 3.6;
@@ -106,9 +106,13 @@ export const cover: Illustration = () => ({
 
 export const steps: Illustration[] = [
   () =>
-    showWorkbench(createBody(), createHead(), createBatteryRemoval(BATTERY_POSITION, palette.teal)),
+    createDisassemblyScene(
+      createBody(),
+      createHead(),
+      createBatteryRemoval(BATTERY_POSITION, palette.teal),
+    ),
   () =>
-    showWorkbench(
+    createDisassemblyScene(
       createBody(),
       createHead(),
       markNew(createEmptyCompartment(BATTERY_POSITION)),

@@ -4,6 +4,7 @@ import {
   createLabel,
   createLine,
   createRotationArrow,
+  invertObject,
   palette,
   placeObject,
 } from '../kit';
@@ -16,7 +17,7 @@ import {
   TOY_CAR,
   translateObject,
 } from '../parts';
-import { createOffsetArrow, detachPart, showWorkbench } from './shared/actions';
+import { createOffsetArrow, detachPart, createDisassemblyScene } from './shared/actions';
 import { createScrewRemoval, createScrewTray } from './shared/screws';
 
 const CAR_SCALE = 1.8;
@@ -80,8 +81,8 @@ export const steps: Illustration[] = [
   }),
   () => {
     const undersideHeight = CAR_HEIGHT - BASE_BOTTOM;
-    return showWorkbench(
-      placeObject(createCar(), { position: [0, CAR_HEIGHT, 0], rotation: [180, 0, 0] }),
+    return createDisassemblyScene(
+      invertObject(createCar(), CAR_HEIGHT),
       createScrewRemoval(
         [
           [-5.4, undersideHeight, 0],
@@ -93,13 +94,13 @@ export const steps: Illustration[] = [
     );
   },
   () =>
-    showWorkbench(
+    createDisassemblyScene(
       createRollingBase(),
       detachPart(createBody(), [0, 7.5, 0], [9, 2.5, 0]),
       createOffsetArrow([-9, 2.5, 0], [0, 5.2, 0]),
     ),
   () =>
-    showWorkbench(
+    createDisassemblyScene(
       createBase(),
       detachPart(createGearboxAxle(), [0, 7.5, 0], [0.8 - AXLE_X, 1.2, 0]),
       detachPart(createCarAxle(AXLE_X), [0, 7, 0], [AXLE_X + 0.8, 1.2, 0]),

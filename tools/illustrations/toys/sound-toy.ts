@@ -22,7 +22,7 @@ import {
   mirrorObject,
   translateObject,
 } from '../parts';
-import { detachPart, showWorkbench } from './shared/actions';
+import { detachPart, createDisassemblyScene } from './shared/actions';
 import { createCircuitBoard, createWirePair } from './shared/circuit-board';
 import {
   createClosedShell,
@@ -127,7 +127,7 @@ function createOpenKeyboard(): Object3D {
 }
 
 export const cover: Illustration = () =>
-  showWorkbench(
+  createDisassemblyScene(
     placeObject(createGroup(createClosedShell(keyboard), createExterior()), {
       position: [0, keyboard.height, 0],
       scale: [1, -1, 1],
@@ -136,10 +136,10 @@ export const cover: Illustration = () =>
   );
 
 export const steps: Illustration[] = [
-  () => showWorkbench(createExterior(), createShellBatteryRemoval(keyboard)),
-  () => showWorkbench(createExterior(), createShellScrewRemoval(keyboard)),
+  () => createDisassemblyScene(createExterior(), createShellBatteryRemoval(keyboard)),
+  () => createDisassemblyScene(createExterior(), createShellScrewRemoval(keyboard)),
   () =>
-    showWorkbench(
+    createDisassemblyScene(
       createExterior(),
       createShellOpening(keyboard, [0, 12, 0]),
       createBoards(),
@@ -147,14 +147,14 @@ export const steps: Illustration[] = [
       createFittedSpeaker(),
     ),
   () =>
-    showWorkbench(
+    createDisassemblyScene(
       createOpenKeyboard(),
       createFittedSpeaker(),
       detachPart(createKeyPad(), [0, 13, 0], [0, 3, 2]),
       placeObject(createCloth({ color: palette.blue }), { position: [16, 0, 1], scale: 0.7 }),
     ),
   () =>
-    showWorkbench(
+    createDisassemblyScene(
       createOpenKeyboard(),
       createKeyPad(),
       detachPart(createFittedSpeaker(), [0, 9, 0], [-5.4, 1.4, -2.2]),

@@ -26,7 +26,7 @@ import {
   darkenColor,
   translateObject,
 } from '../parts';
-import { detachPart, showWorkbench } from './shared/actions';
+import { detachPart, createDisassemblyScene } from './shared/actions';
 import { createCircuitBoard, createWirePair } from './shared/circuit-board';
 import {
   createClosedShell,
@@ -121,9 +121,9 @@ export const steps: Illustration[] = [
     ],
     viewpoint: REAR_VIEWPOINT,
   }),
-  () => showWorkbench(createShellBatteryRemoval(soundBox)),
+  () => createDisassemblyScene(createShellBatteryRemoval(soundBox)),
   () =>
-    showWorkbench(
+    createDisassemblyScene(
       createShellOpening(soundBox, [0, 7.5, 0]),
       ...listScrewHoles(soundBox).map((hole) =>
         markNew(translateObject(createScrew(), addPoints(hole, [0, 8.3, 0]))),

@@ -28,7 +28,7 @@ import {
   TOY_WHEEL,
   translateObject,
 } from '../parts';
-import { createPartsTray, showWorkbench } from './shared/actions';
+import { createPartsTray, createDisassemblyScene } from './shared/actions';
 import { createBatteryDoor, createBatteryRemoval } from './shared/battery-compartment';
 import { createScrewHead } from './shared/screws';
 
@@ -110,13 +110,13 @@ export const steps: Illustration[] = [
     ],
   }),
   () =>
-    showWorkbench(
+    createDisassemblyScene(
       createWholeToy(),
       createCrack(),
       createBatteryRemoval([1.6, TOP_HEIGHT, 0], palette.orange),
     ),
   () =>
-    showWorkbench(
+    createDisassemblyScene(
       createCase(),
       createClosedDoor(),
       createCrack(),

@@ -21,7 +21,7 @@ import {
   createWoodenBlock,
   translateObject,
 } from '../parts';
-import { detachPart, showWorkbench } from './shared/actions';
+import { detachPart, createDisassemblyScene } from './shared/actions';
 import { createScrewRemoval, createScrewTray } from './shared/screws';
 
 const AXLE_POSITIONS = [-4.6, 4.6];
@@ -131,7 +131,7 @@ export const steps: Illustration[] = [
     ],
   }),
   () =>
-    showWorkbench(
+    createDisassemblyScene(
       placeObject(createWagon(), {
         position: [0, HALF_TRACK, WHEEL_RADIUS],
         rotation: [-90, 0, 0],

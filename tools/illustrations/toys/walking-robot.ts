@@ -25,7 +25,7 @@ import {
   mirrorObject,
   translateObject,
 } from '../parts';
-import { createHairRemoval, detachPart, showWorkbench } from './shared/actions';
+import { createHairRemoval, detachPart, createDisassemblyScene } from './shared/actions';
 import { createWirePair } from './shared/circuit-board';
 import {
   createClosedShell,
@@ -84,8 +84,8 @@ function createUprightExterior(): Object3D {
   );
 }
 
-function showFaceDownRobot(...objects: Object3D[]): IllustrationScene {
-  return showWorkbench(
+function createFaceDownScene(...objects: Object3D[]): IllustrationScene {
+  return createDisassemblyScene(
     placeObject(createUprightExterior(), {
       position: [0, torso.height / 2, 0],
       rotation: [90, 180, 0],
@@ -138,17 +138,17 @@ export const cover: Illustration = () => ({
 });
 
 export const steps: Illustration[] = [
-  () => showFaceDownRobot(createShellBatteryRemoval(torso)),
-  () => showFaceDownRobot(createShellScrewRemoval(torso, 11)),
-  () => showFaceDownRobot(createShellOpening(torso, [0, 12, 0], [12.5, 7, 0]), createInterior()),
+  () => createFaceDownScene(createShellBatteryRemoval(torso)),
+  () => createFaceDownScene(createShellScrewRemoval(torso, 11)),
+  () => createFaceDownScene(createShellOpening(torso, [0, 12, 0], [12.5, 7, 0]), createInterior()),
   () =>
-    showFaceDownRobot(
+    createFaceDownScene(
       createFrontHalf(torso),
       createInterior(),
       createHairRemoval([0.3, 2.5, 1.4], [3.4, 3, 0]),
     ),
   () =>
-    showFaceDownRobot(
+    createFaceDownScene(
       createFrontHalf(torso),
       detachPart(createGearPair(), [15, 9, 0], [0, 2, 1.4]),
       detachPart(createFittedMotor(), [7, 11, 0], [2.6, 2, -2.2]),

@@ -24,7 +24,7 @@ import {
   mirrorObject,
   translateObject,
 } from '../parts';
-import { createOffsetArrow, detachPart, showWorkbench } from './shared/actions';
+import { createOffsetArrow, detachPart, createDisassemblyScene } from './shared/actions';
 import { createScrewRemoval, createScrewTray } from './shared/screws';
 
 const HALF_WIDTH = 2.8;
@@ -84,7 +84,7 @@ function createDuck(): Object3D {
 }
 
 /** Turns a piece of the upright duck so that the near half faces up. */
-function layOnSide(piece: Object3D): Object3D {
+function rotatePieceOntoSide(piece: Object3D): Object3D {
   return placeObject(piece, { position: [0, HALF_WIDTH, 4], rotation: [-90, 0, 0] });
 }
 
@@ -103,8 +103,8 @@ export const steps: Illustration[] = [
     viewpoint: viewpoints.low,
   }),
   () =>
-    showWorkbench(
-      layOnSide(createDuck()),
+    createDisassemblyScene(
+      rotatePieceOntoSide(createDuck()),
       createScrewRemoval(
         [
           [-2.5, 5.05, 0],
@@ -115,14 +115,14 @@ export const steps: Illustration[] = [
       createScrewTray([3.8, 6.4, 0.5], [9.5, 0, 0], 0.6),
     ),
   () =>
-    showWorkbench(
-      layOnSide(createGroup(createFarHalf(), createMechanism())),
-      detachPart(layOnSide(createNearHalf()), [0, 8.5, 0], [8.5, 5, -1]),
+    createDisassemblyScene(
+      rotatePieceOntoSide(createGroup(createFarHalf(), createMechanism())),
+      detachPart(rotatePieceOntoSide(createNearHalf()), [0, 8.5, 0], [8.5, 5, -1]),
     ),
   () =>
-    showWorkbench(
-      layOnSide(createFarHalf()),
-      detachPart(layOnSide(createMechanism()), [-3, 7, 0], [0, 2, 0]),
+    createDisassemblyScene(
+      rotatePieceOntoSide(createFarHalf()),
+      detachPart(rotatePieceOntoSide(createMechanism()), [-3, 7, 0], [0, 2, 0]),
       createLabel([-2.6, 10.6, -0.4], 'Keep closed', [260, -110]),
     ),
 ];

@@ -5,23 +5,23 @@ import { translateObject } from '../../parts';
 
 export const ASSORTED_COLORS = [palette.red, palette.yellow, palette.blue] as const;
 
-export function showObjects(...objects: Object3D[]): IllustrationScene {
+export function createStandardScene(...objects: Object3D[]): IllustrationScene {
   return { objects };
 }
 
-export function showFromAbove(...objects: Object3D[]): IllustrationScene {
+export function createHighAngleScene(...objects: Object3D[]): IllustrationScene {
   return { objects, viewpoint: viewpoints.high };
 }
 
-export function showFromFront(...objects: Object3D[]): IllustrationScene {
+export function createLowAngleScene(...objects: Object3D[]): IllustrationScene {
   return { objects, viewpoint: viewpoints.low };
 }
 
 /**
- * Lays parts that run along X side by side, `spacing` apart, on the picture's diagonal.
+ * Aligns parts that run along X side by side, `spacing` apart, on the picture's diagonal.
  * `thicknessScale` thickens thin parts, which would otherwise vanish in a small tile.
  */
-export function showDiagonally(
+export function createDiagonalScene(
   parts: Object3D[],
   { spacing = 0, thicknessScale = 1, fanAngle = 0 } = {},
 ): IllustrationScene {

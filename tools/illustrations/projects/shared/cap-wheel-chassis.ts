@@ -8,6 +8,7 @@ import {
   createGroup,
   createRectanglePoints,
   createTapeBridge,
+  invertObject,
   listAdjacentPairs,
   markNew,
   placeObject,
@@ -78,7 +79,7 @@ export function createExplodedAxle(x: number, color: string): Object3D {
 }
 
 export function turnChassisUpright(chassis: Object3D): Object3D {
-  return placeObject(chassis, { position: [0, DECK_HEIGHT, 0], rotation: [180, 0, 0] });
+  return invertObject(chassis, DECK_HEIGHT);
 }
 
 /** Creates four caps, each with an arrow that points to its center hole. */

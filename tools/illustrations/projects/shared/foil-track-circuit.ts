@@ -27,7 +27,7 @@ import { createLead, createTapedHolder } from './battery-wiring';
 export const TRACK_LEG_X = 9;
 export const TRACK_Z = -3;
 export const LOOP_RADIUS = 1.5;
-export const WAND_LENGTH = 10;
+const WAND_LENGTH = 10;
 export const BUZZER_POSITION: Point = [2.4, 0, 6.6];
 export const GAME_HOLDER_PLACEMENT: Placement = { position: [-8.5, 0, 7] };
 
@@ -37,7 +37,7 @@ const BUZZER_SPLICE: Point = [-2, 0.25, 8.4];
 const WAND_SPLICE: Point = [6.6, 0.25, 7];
 
 /** Creates two foil strands that are twisted about a smooth curve through `points`. */
-export function createFoilRope(points: readonly Point[]): Object3D {
+function createFoilRope(points: readonly Point[]): Object3D {
   const curve = new CatmullRomCurve3(points.map(convertToVector));
   const segmentCount = Math.ceil(curve.getLength() * 3);
   const { normals } = curve.computeFrenetFrames(segmentCount);

@@ -7,6 +7,7 @@ import {
   createRange,
   createTapeStrip,
   createTube,
+  invertObject,
   palette,
   placeObject,
 } from '../../kit';
@@ -24,7 +25,7 @@ import {
 // The cup, legs and face of the Scribble Bot, standing on the marker tips at y = 0.
 export const RIM_HEIGHT = 4.9;
 export const BOT_TOP = RIM_HEIGHT + CUP.height;
-export const LEG_TIP_RADIUS = 5.25;
+const LEG_TIP_RADIUS = 5.25;
 /** `angle` turns a leg about Y from +X, which leaves the +X side clear for the cork. */
 export const LEGS = [
   { angle: -60, color: palette.purple },
@@ -39,10 +40,7 @@ function getWallRadius(height: number): number {
 }
 
 export function createUpturnedCup(): Object3D {
-  return placeObject(createPaperCup({ color: palette.teal }), {
-    position: [0, BOT_TOP, 0],
-    rotation: [180, 0, 0],
-  });
+  return invertObject(createPaperCup({ color: palette.teal }), BOT_TOP);
 }
 
 function createLegTape(height: number): Object3D {

@@ -16,10 +16,10 @@ import type { IllustrationScene, Point } from '../../kit';
 import { createRoundedOutline, createTweezers, translateObject, TWEEZERS } from '../../parts';
 
 /** High enough to see into an open case, and low enough for a vertical arrow to keep its length. */
-export const WORKBENCH_VIEWPOINT: Point = [0.42, 0.9, 1];
+const DISASSEMBLY_VIEWPOINT: Point = [0.42, 0.9, 1];
 
-export function showWorkbench(...objects: Object3D[]): IllustrationScene {
-  return { objects, viewpoint: WORKBENCH_VIEWPOINT };
+export function createDisassemblyScene(...objects: Object3D[]): IllustrationScene {
+  return { objects, viewpoint: DISASSEMBLY_VIEWPOINT };
 }
 
 export function createOffsetArrow(start: Point, offset: Point): Object3D {

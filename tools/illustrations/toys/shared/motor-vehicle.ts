@@ -4,6 +4,7 @@ import {
   createBadge,
   createGroup,
   createRectanglePoints,
+  invertObject,
   palette,
   placeObject,
 } from '../../kit';
@@ -16,7 +17,12 @@ import {
   createWheelSet,
   translateObject,
 } from '../../parts';
-import { createHairRemoval, createOffsetArrow, detachPart, showWorkbench } from './actions';
+import {
+  createHairRemoval,
+  createOffsetArrow,
+  detachPart,
+  createDisassemblyScene,
+} from './actions';
 import { createBatteryRemoval, createEmptyCompartment } from './battery-compartment';
 import { createCircuitBoard, createWirePair } from './circuit-board';
 import { createScrewHead, createScrewRemoval, createScrewTray } from './screws';
@@ -101,27 +107,23 @@ export function createMotorVehicleSteps(vehicle: MotorVehicle): Illustration[] {
   const undersideHeight = vehicle.height - CHASSIS_BOTTOM;
   const batteryPosition: Point = [0, undersideHeight, 0];
   const screwHoles = convertToPoints(SCREW_POSITIONS, undersideHeight);
-  const createInverted = (): Object3D =>
-    placeObject(createMotorVehicle(vehicle), {
-      position: [0, vehicle.height, 0],
-      rotation: [180, 0, 0],
-    });
+  const createInverted = (): Object3D => invertObject(createMotorVehicle(vehicle), vehicle.height);
   return [
     () =>
-      showWorkbench(
+      createDisassemblyScene(
         createInverted(),
         ...screwHoles.map(createScrewHead),
         createBatteryRemoval(batteryPosition, vehicle.chassisColor),
       ),
     () =>
-      showWorkbench(
+      createDisassemblyScene(
         createInverted(),
         createEmptyCompartment(batteryPosition),
         createScrewRemoval(screwHoles),
         createScrewTray([9.5, undersideHeight + 3, 0], [16, 0, -5]),
       ),
     () =>
-      showWorkbench(
+      createDisassemblyScene(
         createRollingChassis(vehicle),
         detachPart(vehicle.createBody(), [0, 10, 0], [12, 4, 0]),
         createOffsetArrow([-12, 4, 0], [0, 7, 0]),
@@ -134,7 +136,7 @@ export function createMotorVehicleSteps(vehicle: MotorVehicle): Illustration[] {
       viewpoint: [-0.55, 1.5, 1],
     }),
     () =>
-      showWorkbench(
+      createDisassemblyScene(
         createChassis(vehicle),
         detachPart(createDrivenAxle(vehicle), [-6, 6, 0], [-6.5, 2.4, 1]),
         detachPart(createVehicleAxle(vehicle, AXLE_X), [6, 7, 0], [AXLE_X, 2.4, 0]),

@@ -22,7 +22,7 @@ export const SHELL_FLOOR_HEIGHT = 1;
 
 const WALL_THICKNESS = 0.35;
 
-export function getBatteryPosition({ batteryCenter: [x, z], height }: Shell): Point {
+function getBatteryPosition({ batteryCenter: [x, z], height }: Shell): Point {
   return [x, height, z];
 }
 
