@@ -19,15 +19,12 @@ function getReference({ productId, storePurchaseId }: PurchaseRow): PurchaseRefe
   return { productId, purchaseToken: storePurchaseId };
 }
 
-/**
- * Google Play refunds a purchase that is not acknowledged within 3 days. A purchase without an
- * owner stays unacknowledged, so that the device still delivers it.
- */
+/** Google Play refunds a purchase that is not acknowledged within 3 days. */
 export async function acknowledgePurchase(
   { database, purchaseVerifiers }: Dependencies,
   purchase: PurchaseRow,
 ): Promise<void> {
-  if (!purchase.requiresAcknowledgement || !purchase.userId) return;
+  if (!purchase.requiresAcknowledgement) return;
   const verifier = getPurchaseVerifier(purchaseVerifiers, purchase.billingProvider);
   await verifier.acknowledgePurchase?.(getReference(purchase));
   await markPurchaseAcknowledged(database, purchase);
@@ -40,8 +37,8 @@ async function retryAcknowledgement(
 ): Promise<void> {
   const verifier = getPurchaseVerifier(dependencies.purchaseVerifiers, stored.billingProvider);
   const verified = await verifier.verifyPurchase(getReference(stored));
-  const { purchase } = await recordPurchase(dependencies, stored.billingProvider, verified);
-  await acknowledgePurchase(dependencies, purchase);
+  const recorded = await recordPurchase(dependencies, stored.billingProvider, verified);
+  if (recorded) await acknowledgePurchase(dependencies, recorded.purchase);
 }
 
 /** Idempotent, so several instances can run it at the same time. */

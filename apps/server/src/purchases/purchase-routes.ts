@@ -49,16 +49,12 @@ export function registerPurchaseRoutes(app: App, dependencies: AppDependencies):
       const userId = request.profile.id;
       const verifier = getPurchaseVerifier(dependencies.purchaseVerifiers, billingProvider);
       const verified = await verifier.verifyPurchase(reference);
-      const { purchase, owner } = await recordPurchase(
-        dependencies,
-        billingProvider,
-        verified,
-        userId,
-      );
-
-      if (owner?.id !== userId) {
+      const recorded = await recordPurchase(dependencies, billingProvider, verified, userId);
+      if (recorded?.owner.id !== userId) {
         throw new ApiError('purchase_bound_to_other_account', 'another profile owns the purchase');
       }
+
+      const { purchase, owner } = recorded;
       if (purchase.status === 'revoked') {
         throw new ApiError('purchase_revoked', 'the store refunded or revoked the purchase');
       }
@@ -79,10 +75,9 @@ export function registerNotificationRoutes(app: App, dependencies: AppDependenci
       const verifier = getPurchaseVerifier(dependencies.purchaseVerifiers, billingProvider);
       const { authorization } = request.headers;
       const verified = await verifier.verifyNotification({ authorization, body: request.body });
-      if (verified) {
-        const { purchase } = await recordPurchase(dependencies, billingProvider, verified);
-        await attemptAcknowledgement(dependencies, purchase, request);
-      }
+      const recorded = verified && (await recordPurchase(dependencies, billingProvider, verified));
+      // A purchase without an owner stays unacknowledged, so that the device still delivers it.
+      if (recorded) await attemptAcknowledgement(dependencies, recorded.purchase, request);
       return {};
     });
   }

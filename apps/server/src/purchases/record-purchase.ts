@@ -7,20 +7,23 @@ import { profiles } from '../profile/tables';
 import { computePlan } from './compute-plan';
 import { isLaterPeriod, mergePurchaseStates } from './merge-purchase-states';
 import {
-  findPurchase,
+  findRevocation,
   listCurrentPurchases,
   lockPurchase,
+  markPurchaseReplaced,
   savePurchase,
+  updateRevocation,
+  type PurchaseKey,
   type PurchaseRow,
 } from './purchase-repository';
-import type { VerifiedPurchase } from './purchase-verifier';
+import type { PurchaseState, VerifiedPurchase } from './purchase-verifier';
 
 type Dependencies = Pick<AppDependencies, 'database' | 'clock'>;
 
 export interface RecordedPurchase {
   purchase: PurchaseRow;
   /** The profile that the purchase is bound to, with its recomputed plan. */
-  owner: ProfileRow | null;
+  owner: ProfileRow;
 }
 
 /** Locks and returns the first of `candidateIds` that is the id of an existing profile. */
@@ -60,33 +63,63 @@ async function updatePlan(transaction: Queryable, userId: string, now: Date): Pr
   });
 }
 
+/** Merges `state` with the purchase's stored revocation, which may be from a deleted account. */
+async function applyRevocation(
+  transaction: Queryable,
+  key: PurchaseKey,
+  state: PurchaseState,
+): Promise<PurchaseState> {
+  const revocation = await findRevocation(transaction, key);
+  if (!revocation) return state;
+  return mergePurchaseStates({ ...state, ...revocation, status: 'revoked' }, state);
+}
+
+/** Marks the subscription as replaced, and recomputes the plan of its owner if it has one. */
+async function retireSubscription(
+  transaction: Queryable,
+  key: PurchaseKey,
+  now: Date,
+): Promise<void> {
+  const subscription = await lockPurchase(transaction, key);
+  await markPurchaseReplaced(transaction, key);
+  const ownerId = subscription && (await lockFirstProfile(transaction, [subscription.userId]));
+  if (ownerId) await updatePlan(transaction, ownerId, now);
+}
+
 /**
  * Stores the purchase's latest state and recomputes every plan that it affects. Idempotent.
- * `claimantId` becomes the owner only if the purchase is bound to no existing profile.
+ * `claimantId` becomes the owner only if the purchase is bound to no existing profile. For a
+ * purchase without an owner, it stores only a revocation or replacement and returns null.
  */
 export function recordPurchase(
   { database, clock }: Dependencies,
   billingProvider: BillingProvider,
   verified: VerifiedPurchase,
   claimantId: string | null = null,
-): Promise<RecordedPurchase> {
+): Promise<RecordedPurchase | null> {
   return runTransaction(database, async (transaction) => {
+    const now = clock.now();
     const key = { billingProvider, storePurchaseId: verified.storePurchaseId };
     const stored = await lockPurchase(transaction, key);
-    const candidateIds = [...listOwnerCandidates(stored, verified), claimantId];
-    const userId = await lockFirstProfile(transaction, candidateIds);
-    const state = stored ? mergePurchaseStates(stored, verified.state) : verified.state;
-    const purchase = { ...state, ...key, userId };
-    await savePurchase(transaction, purchase);
-
-    const predecessor = state.replacedPurchaseId
-      ? await findPurchase(transaction, { ...key, storePurchaseId: state.replacedPurchaseId })
-      : stored;
-    if (predecessor && predecessor.userId !== userId) {
-      const previousOwnerId = await lockFirstProfile(transaction, [predecessor.userId]);
-      if (previousOwnerId) await updatePlan(transaction, previousOwnerId, clock.now());
+    const state = stored
+      ? mergePurchaseStates(stored, verified.state)
+      : await applyRevocation(transaction, key, verified.state);
+    await updateRevocation(transaction, key, state);
+    if (state.replacedPurchaseId) {
+      const replacedKey = { billingProvider, storePurchaseId: state.replacedPurchaseId };
+      await retireSubscription(transaction, replacedKey, now);
     }
 
-    return { purchase, owner: userId ? await updatePlan(transaction, userId, clock.now()) : null };
+    const previousOwnerId = stored && (await lockFirstProfile(transaction, [stored.userId]));
+    const candidateIds = [...listOwnerCandidates(stored, verified), claimantId];
+    const userId = await lockFirstProfile(transaction, candidateIds);
+    if (!userId) return null;
+
+    const purchase = { ...state, ...key, userId };
+    await savePurchase(transaction, purchase);
+    if (previousOwnerId && previousOwnerId !== userId) {
+      await updatePlan(transaction, previousOwnerId, now);
+    }
+    return { purchase, owner: await updatePlan(transaction, userId, now) };
   });
 }

@@ -1,17 +1,19 @@
 import type { BillingProvider, ProductId } from '@kids-stem/domain';
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { profiles } from '../profile/tables';
+import { boolean, index, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core';
+import { ownerColumns } from '../profile/tables';
 import type { PurchaseState } from './purchase-verifier';
+
+const keyColumns = {
+  billingProvider: text().$type<BillingProvider>().notNull(),
+  storePurchaseId: text().notNull(),
+};
 
 export const purchases = pgTable(
   'purchases',
   {
-    billingProvider: text().$type<BillingProvider>().notNull(),
-    storePurchaseId: text().notNull(),
-    // Account deletion unbinds the row instead of deleting it. Otherwise a new account could
-    // replay a transaction that was signed before its refund.
-    userId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
+    ...keyColumns,
+    ...ownerColumns,
     productId: text().$type<ProductId>().notNull(),
     status: text().$type<PurchaseState['status']>().notNull(),
     expiresAt: timestamp({ withTimezone: true }),
@@ -24,9 +26,30 @@ export const purchases = pgTable(
   (table) => [
     primaryKey({ columns: [table.billingProvider, table.storePurchaseId] }),
     index().on(table.userId),
-    index().on(table.replacedPurchaseId),
     index('purchases_unacknowledged_index')
       .on(table.observedAt)
       .where(sql`${table.requiresAcknowledgement}`),
   ],
 );
+
+/**
+ * Refunded or revoked purchases. A row has no owner and outlives the account, because a transaction
+ * that was signed before its refund still verifies.
+ */
+export const revokedPurchases = pgTable(
+  'revoked_purchases',
+  {
+    ...keyColumns,
+    periodStartedAt: timestamp({ withTimezone: true }),
+    observedAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.billingProvider, table.storePurchaseId] })],
+);
+
+/**
+ * Subscriptions that another purchase replaced. A row has no owner and outlives the account,
+ * because Google Play can still report a replaced subscription as active.
+ */
+export const replacedPurchases = pgTable('replaced_purchases', keyColumns, (table) => [
+  primaryKey({ columns: [table.billingProvider, table.storePurchaseId] }),
+]);

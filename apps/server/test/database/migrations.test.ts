@@ -57,6 +57,22 @@ describe('the database of migration 0001', () => {
     expect(await readAllRows(unmigrated.database)).toMatchObject(expectedRows);
   });
 
+  test('keeps only the revocations and replacements of purchases without an owner', async ({
+    unmigrated,
+  }) => {
+    await unmigrated.database.$client.query(`insert into purchases values
+      ('app_store', 'refunded', null, 'pro_lifetime', 'revoked', null, null, null, now(), null, false),
+      ('play_store', 'new', null, 'pro_yearly', 'purchased', null, null, null, now(), 'old', false)`);
+
+    await migrateDatabase(unmigrated.databaseUrl);
+
+    expect(await readAllRows(unmigrated.database)).toMatchObject({
+      purchases: [{ user_id: expect.any(String) }],
+      revoked_purchases: [{ store_purchase_id: 'refunded' }],
+      replaced_purchases: [{ store_purchase_id: 'old' }],
+    });
+  });
+
   test('is readable through the API', async ({ unmigrated }) => {
     await migrateDatabase(unmigrated.databaseUrl);
 

@@ -4,6 +4,7 @@ import { signInUser } from '../support/test-user';
 import {
   buildLifetime,
   buildMonthlyPeriod,
+  REFUND_FIELDS,
   sendNotification,
   sendTransaction,
   test,
@@ -18,7 +19,6 @@ import {
   LIFETIME_PLAN,
 } from './support/plans';
 
-const REFUND_FIELDS = { revocationDate: getDayMs(-1), signedDate: getDayMs(-1) };
 const GRACE_PERIOD = { renewalInfo: { gracePeriodExpiresDate: getDayMs(14) } };
 
 test.for(['Production', 'Sandbox'])(
@@ -83,6 +83,18 @@ test.for(['REFUND', 'REVOKE'])('removes Pro on %s', async (notificationType, { s
   expect(await getPlan(user)).toEqual(FREE_PLAN);
 });
 
+test('removes Pro on a REFUND whose transaction has no revocationDate', async ({
+  server,
+  user,
+}) => {
+  const transaction = buildLifetime();
+  await sendTransaction(user, transaction);
+
+  await sendNotification(server, 'REFUND', transaction);
+
+  expect(await getPlan(user)).toEqual(FREE_PLAN);
+});
+
 test('falls back to the subscription when lifetime is refunded', async ({ server, user }) => {
   const lifetime = buildLifetime();
   await sendTransaction(user, buildMonthlyPeriod(0));
@@ -102,17 +114,6 @@ test('refuses a transaction that was signed before its refund', async ({ server,
 
   expect(response.json().code).toBe('purchase_revoked');
   expect(await getPlan(user)).toEqual(FREE_PLAN);
-});
-
-test('refuses a refunded transaction after its owner is deleted', async ({ server, user }) => {
-  const owner = await signInUser(server);
-  const transaction = buildLifetime({ appAccountToken: owner.id });
-  await sendNotification(server, 'REFUND', { ...transaction, ...REFUND_FIELDS });
-  await owner.sendRequest('DELETE', '/v1/profile');
-
-  const response = await sendTransaction(user, transaction);
-
-  expect(response.json().code).toBe('purchase_revoked');
 });
 
 test('grants Pro again on REFUND_REVERSED', async ({ server, user }) => {

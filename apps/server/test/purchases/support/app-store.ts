@@ -10,6 +10,8 @@ import { getDayMs } from './plans';
 const BUNDLE_ID = 'com.example.app';
 const APP_APPLE_ID = 1234;
 
+export const REFUND_FIELDS = { revocationDate: getDayMs(-1), signedDate: getDayMs(-1) };
+
 export const trustedSigner = await createAppStoreSigner();
 export const untrustedSigner = await createAppStoreSigner();
 
