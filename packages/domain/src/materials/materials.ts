@@ -4,6 +4,7 @@ import { craftMaterials } from './definitions/craft';
 import { electronicMaterials } from './definitions/electronic';
 import { fastenerMaterials } from './definitions/fastener';
 import { householdMaterials } from './definitions/household';
+import { householdPaperMaterials } from './definitions/household-paper';
 import { mechanicalMaterials } from './definitions/mechanical';
 import { otherMaterials } from './definitions/other';
 import { toyPartMaterials } from './definitions/toy-part';
@@ -15,6 +16,7 @@ const BUTTON_CELL_CHECK = 'Adults: check that this is not a button cell battery.
 
 /** Every material, banned ones included. */
 export const materials: readonly Material[] = [
+  ...householdPaperMaterials,
   ...householdMaterials,
   ...craftMaterials,
   ...fastenerMaterials,

@@ -1,7 +1,8 @@
 const ACCENTS = /[\u0300-\u036F]/g;
 const APOSTROPHES_AND_FORMAT_CHARACTERS = /['‘’ʼ`\p{Cf}]/gu;
 const SEPARATORS = /[\s\p{P}]+/gu;
-const WORD = /\p{L}+|\d+/gu;
+// The first alternative separates the multiplication sign of "2xAA".
+const WORD = /x(?=aaa?\b)|\p{L}+|\d+/gu;
 
 /** Folds case, accents, character width, punctuation and whitespace for comparison. */
 export function normalizeText(text: string): string {

@@ -78,6 +78,22 @@ describe('parseItemText', () => {
     ['CR 2032', 'button-cell', 1],
     ['2032 battery', 'button-cell', 1],
     ['CR2032 x2', 'button-cell', 2],
+    ['I have 3 straws', 'straw', 3],
+    ['we’ve got at least 6 straws', 'straw', 6],
+    ['10ish straws', 'straw', 10],
+    ['10 or so straws', 'straw', 10],
+    ['straws x10?', 'straw', 10],
+    ['straws (20, bendy)', 'straw', 20],
+    ['straws x 20 (paper)', 'straw', 20],
+    ['2 pairs chopsticks', 'chopstick', 4],
+    ['3 red and 2 blue balloons', 'balloon', 5],
+    ['box with 4 flaps', 'cardboard-box', 1],
+    ['4 by 6 index cards', 'card-stock', 1],
+    ['12 egg carton', 'egg-carton', 1],
+    ['half dozen egg box', 'egg-carton', 1],
+    ['12 egg cartons', 'egg-carton', 12],
+    ['2xAA battery holder', 'battery-holder', 1],
+    ['2 AA battery holders', 'battery-holder', 2],
   ])('parses "%s" as %s with quantity %i', (text, materialId, quantity) => {
     expect(parseItemText(text)).toMatchObject({ ok: true, materialId, quantity });
   });

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH, quantitySchema } from '../entities/fields';
-import { extractLeadingQuantity, extractTrailingQuantity } from './extract-quantity';
+import { extractQuantity } from './extract-quantity';
 import { normalizeText } from './normalize-text';
 import { resolveMaterial } from './resolve-material';
 
@@ -38,15 +38,12 @@ export function parseItemText(text: string): ItemTextResult {
   const cleanedText = cleanText(text);
   if (cleanedText.length > MAX_TEXT_LENGTH) return { ok: false, error: 'name_too_long' };
 
-  const trailing = extractTrailingQuantity(cleanedText);
-  const { name, quantity: leadingQuantity } = extractLeadingQuantity(trailing.name);
+  const { name, quantity: typedQuantity } = extractQuantity(cleanedText);
   if (normalizeText(name) === '') return { ok: false, error: 'empty_name' };
   if ([...name].length > MAX_NAME_LENGTH) return { ok: false, error: 'name_too_long' };
 
-  const typedQuantity = leadingQuantity ?? trailing.quantity;
   const quantity = typedQuantity ?? 1;
-  const hasConflict = trailing.quantity !== null && trailing.quantity !== quantity;
-  if (hasConflict || !quantitySchema.safeParse(quantity).success) {
+  if (!quantitySchema.safeParse(quantity).success) {
     return { ok: false, error: 'invalid_quantity' };
   }
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { isBannedMaterial, materials } from './materials';
+import { MATERIAL_IDS_BY_SUBSTANCE_WORD } from './modifiers';
 import { resolveMaterial } from './resolve-material';
 
 const bannedMaterials = materials.filter(({ id }) => isBannedMaterial(id));
@@ -33,6 +34,17 @@ describe('resolveMaterial', () => {
     ['Hot Wheels', 'toy-car'],
     ['Matchbox cars', 'toy-car'],
     ['🎈 balloon', 'balloon'],
+    ['tiny AAA batteries', 'battery-aaa'],
+    ['tooth picks', 'toothpick'],
+    ['brown bags', 'paper-bag'],
+    ['old deck of cards', 'playing-card'],
+    ['cups (plastic)', 'plastic-cup'],
+    ['box, cereal', 'cardboard-box'],
+    ['cups made from plastic', 'plastic-cup'],
+    ['box for eggs', 'egg-carton'],
+    ['paper for baking', 'baking-paper'],
+    ['lids from milk bottles', 'bottle-cap'],
+    ['wheels from an old toy truck', 'toy-wheel'],
   ])('resolves "%s" to %s', (name, expectedMaterialId) => {
     expect(resolveMaterial(name)?.id).toBe(expectedMaterialId);
   });
@@ -60,6 +72,24 @@ describe('resolveMaterial', () => {
     'math book',
     'match game',
     '9V motor',
+    '12v motor',
+    'steel wool',
+    'metal straws',
+    'copper tape',
+    'craft wire',
+    'clear tube',
+    'reusable coffee cup',
+    'sheet of rubber',
+    'mixed nuts',
+    'LED strip',
+    '4 AA battery holder',
+    'dead AA batteries',
+    'broken motor',
+    'bottle from wine',
+    'caps for pens',
+    'bottle (glass)',
+    'paper, scissors',
+    'paper and cardboard',
     'constructor',
     '',
   ])('returns null for "%s"', (name) => {
@@ -82,10 +112,24 @@ describe('resolveMaterial', () => {
     ['birthday candles', 'flame-source'],
     ['box of matches', 'flame-source'],
     ['laser pen', 'laser-pointer'],
+    ['little silver battery', 'button-cell'],
+    ['3v coin', 'button-cell'],
+    ['card with battery', 'button-cell'],
+    ['LED tea lights', 'button-cell'],
+    ['magnet from a speaker', 'small-magnet'],
+    ['wire from a lamp', 'mains-cable'],
+    ['240v motor', 'mains-cable'],
     ['phone charger wire', 'mains-cable'],
   ])('resolves "%s" to the banned material %s', (name, expectedMaterialId) => {
     expect(resolveMaterial(name)?.id).toBe(expectedMaterialId);
   });
+
+  it.each([...MATERIAL_IDS_BY_SUBSTANCE_WORD])(
+    'lists only known materials for "%s"',
+    (_word, materialIds) => {
+      expect(allowedMaterials.map(({ id }) => id)).toEqual(expect.arrayContaining(materialIds));
+    },
+  );
 
   it('never resolves a name that mentions a banned material to an allowed one', () => {
     const bannedNames = fc.constantFrom(...bannedMaterials.map(({ name }) => name));

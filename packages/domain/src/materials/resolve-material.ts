@@ -1,7 +1,8 @@
+import { memoizeByText } from '../memoize';
 import type { Material } from './material';
 import { getMaterial, materials } from './materials';
-import { memoizeByText } from '../memoize';
-import { CLAUSE_WORDS, CONTAINER_WORDS, NEUTRAL_WORDS, SUBSTANCES_BY_WORD } from './name-words';
+import { hasConflict, isModifier, MATERIAL_IDS_BY_SUBSTANCE_WORD } from './modifiers';
+import { CLAUSE_WORDS, CONTAINER_WORDS, GENERIC_NOUNS, NEUTRAL_WORDS } from './name-words';
 import { splitWords } from './normalize-text';
 import { createWordCorrector } from './spelling';
 
@@ -14,7 +15,22 @@ const BAN_RULES: { materialId: string; patterns: RegExp[] }[] = [
   { materialId: 'button-cell', patterns: [/\b((cr|br|dl) \d{4}|[ls]r [1-9]\d{1,3}|ag \d{1,2})\b/] },
   {
     materialId: 'button-cell',
-    patterns: [/\b(battery|cell)\b/, /\b(button|coin|watch|round|tiny|20(16|25|32))\b/],
+    patterns: [
+      /\b(battery|cell)\b/,
+      /\b(button|coin|watch|key|fob|card|calculator|round|20(16|25|32))\b/,
+    ],
+  },
+  {
+    materialId: 'button-cell',
+    patterns: [
+      /\b(small|tiny|little|mini|silver|3 v|3 volt) (battery|cell)\b(?! (holder|box|case))/,
+    ],
+  },
+  { materialId: 'button-cell', patterns: [/\b3 (v|volt) (coin|button)\b/] },
+  { materialId: 'mains-cable', patterns: [/\b(1[12]0|2[234]0) (v|volt)\b/] },
+  {
+    materialId: 'mains-cable',
+    patterns: [/\b(wire|cable|motor) from .*(lamp|kettle|toaster|dryer|blender)\b/],
   },
   { materialId: 'battery-9v', patterns: [/\b(battery|cell)\b/, /\b(9|nine) (v|volt)\b/] },
   { materialId: 'lithium-battery', patterns: [/\b(li ion|18650|14500|cr 123|3 7 (v|volt))\b/] },
@@ -22,13 +38,16 @@ const BAN_RULES: { materialId: string; patterns: RegExp[] }[] = [
     materialId: 'small-magnet',
     patterns: [
       /\bmagnet(ic)?\b/,
-      /\b(small|tiny|mini|little|loose|strong|ball|bead|mm|n \d\d|[12] cm)\b/,
+      /\b(small|tiny|mini|little|loose|strong|ball|bead|speaker|drive|mm|n \d\d|[12] cm)\b/,
     ],
   },
 ];
 
 /** Banned names that count only as the last word: "match game" and "9 V motor" are unknown. */
 const AMBIGUOUS_BANNED_KEYS = new Set(['match', 'lighter', '9v', '9volt', 'ninevolt']);
+
+/** A description after the noun, as in "cups (plastic)", "box, cereal" or "cups made of paper". */
+const TRAILING_DESCRIPTION = /^(.+?)(?:[(,]| - | made (?:of|from) )(.+)$/i;
 
 interface NameIndex {
   /** A key is a name's words without spaces, so that "rubberband" equals "rubber band". */
@@ -55,7 +74,7 @@ function buildNameIndex(): NameIndex {
     ...NEUTRAL_WORDS,
     ...CONTAINER_WORDS,
     ...CLAUSE_WORDS,
-    ...SUBSTANCES_BY_WORD.keys(),
+    ...MATERIAL_IDS_BY_SUBSTANCE_WORD.keys(),
   ]);
   return { materialsByKey, correctWord: memoizeByText(correctWord, NAME_CACHE_SIZE) };
 }
@@ -71,7 +90,8 @@ function findMentions(words: string[], { materialsByKey }: NameIndex): Mention[]
     let key = '';
     for (let end = start + 1; end <= lastEnd; end += 1) {
       key += words[end - 1];
-      const material = materialsByKey.get(key);
+      // The last word of "tooth picks" is in no name, so `correctWord` leaves its plural.
+      const material = materialsByKey.get(key) ?? materialsByKey.get(key.replace(/s$/, ''));
       if (material) mentions.push({ material, key, start, end });
     }
   }
@@ -87,18 +107,6 @@ function findBannedMaterial(words: string[], bannedMentions: Mention[]): Materia
   )?.material;
 }
 
-/** Returns true when `word` can describe `material` without making it a different item. */
-function isModifier(word: string, material: Material): boolean {
-  if (NEUTRAL_WORDS.has(word) || /^\d/.test(word)) return true;
-  const substance = SUBSTANCES_BY_WORD.get(word);
-  return (
-    substance !== undefined &&
-    material.id
-      .split('-')
-      .every((idWord) => (SUBSTANCES_BY_WORD.get(idWord) ?? substance) === substance)
-  );
-}
-
 /** Returns the range of `words` without a leading "bag of" or a trailing "from the kitchen". */
 function findSubjectRange(words: string[]): { start: number; end: number } {
   const clauseIndex = words.findIndex((word) => CLAUSE_WORDS.has(word));
@@ -107,24 +115,49 @@ function findSubjectRange(words: string[]): { start: number; end: number } {
   return { start: CONTAINER_WORDS.has(words[ofIndex - 1] ?? '') ? ofIndex + 1 : 0, end };
 }
 
-function findSubjectMaterial(words: string[], mentions: Mention[]): Material | undefined {
+/** Returns the material that `noun` names after some of `clauseWords`: "lid from a milk bottle". */
+function findCompoundMaterial(
+  noun: string,
+  clauseWords: string[],
+  index: NameIndex,
+): Material | undefined {
+  for (let wordCount = clauseWords.length; wordCount > 0; wordCount -= 1) {
+    const mention = findMentions([...clauseWords.slice(0, wordCount), noun], index).find(
+      ({ start, end }) => start < wordCount && end > wordCount,
+    );
+    if (mention) return mention.material;
+  }
+  return undefined;
+}
+
+function findSubjectMaterial(
+  words: string[],
+  mentions: Mention[],
+  index: NameIndex,
+): Material | undefined {
   const subject = findSubjectRange(words);
-  return mentions.find(
+  const mention = mentions.find(
     ({ material, start, end }) =>
-      start >= subject.start &&
+      end > subject.start &&
       end <= subject.end &&
+      // "Paper and cardboard" names two items.
+      words[start - 1] !== 'and' &&
+      words[end] !== 'and' &&
       [...words.slice(subject.start, start), ...words.slice(end, subject.end)].every((word) =>
         isModifier(word, material),
       ),
-  )?.material;
+  );
+  if (!mention || hasConflict(words.slice(0, subject.end), mention.material)) return undefined;
+
+  const [clauseWord, ...clauseWords] = words.slice(subject.end);
+  if (clauseWord !== 'for' && clauseWord !== 'from') return mention.material;
+  return (
+    findCompoundMaterial(mention.key, clauseWords, index) ??
+    (GENERIC_NOUNS.has(mention.key) ? undefined : mention.material)
+  );
 }
 
-/**
- * Returns the material that `name` means, or null. A banned material counts wherever it is
- * mentioned. Any other material counts only when every remaining word is a known modifier, so
- * "red balloon" resolves and "balloon pump" does not.
- */
-export const resolveMaterial = memoizeByText((name): Material | null => {
+function findNamedMaterial(name: string): Material | undefined {
   nameIndex ??= buildNameIndex();
   const typedWords = splitWords(name);
   const exactMaterial = nameIndex.materialsByKey.get(typedWords.join(''));
@@ -134,6 +167,17 @@ export const resolveMaterial = memoizeByText((name): Material | null => {
   const mentions = findMentions(words, nameIndex);
   const bannedMentions = mentions.filter(({ material }) => material.banWarning !== null);
   const bannedMaterial = findBannedMaterial(words, bannedMentions);
-  if (bannedMaterial || bannedMentions.length > 0) return bannedMaterial ?? null;
-  return findSubjectMaterial(words, mentions) ?? null;
+  if (bannedMaterial || bannedMentions.length > 0) return bannedMaterial;
+  return findSubjectMaterial(words, mentions, nameIndex);
+}
+
+/**
+ * Returns the material that `name` means, or null. A banned material counts wherever it is
+ * mentioned. Any other material counts only when every remaining word is a known modifier, so
+ * "red balloon" resolves and "balloon pump" does not.
+ */
+export const resolveMaterial = memoizeByText((name): Material | null => {
+  const material = findNamedMaterial(name);
+  if (material || !TRAILING_DESCRIPTION.test(name)) return material ?? null;
+  return findNamedMaterial(name.replace(TRAILING_DESCRIPTION, '$2 $1')) ?? null;
 }, NAME_CACHE_SIZE);

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { isBannedMaterial, materials } from './materials';
-import { matchesPartQuery, searchMaterials } from './search-materials';
+import { searchMaterials } from './search-materials';
 
 function searchMaterialIds(query: string) {
   return searchMaterials(query).map(({ id }) => id);
@@ -31,29 +31,5 @@ describe('searchMaterials', () => {
 
   it('returns no material for an unknown name', () => {
     expect(searchMaterialIds('strawberry')).toEqual([]);
-  });
-});
-
-describe('matchesPartQuery', () => {
-  it.each([
-    ['Élastique à cheveux', 'ELASTIQUE'],
-    ['rubber band', 'elastic'],
-    ['loo rolls', 'cardboard tube'],
-    ['rubber band', 'band rub'],
-    ['balloon', 'baloon'],
-    ['Grandma’s spools', "grandma's"],
-    ['unicorn 🦄', '🦄'],
-    ['straw', ''],
-  ])('matches "%s" with the query "%s"', (partName, query) => {
-    expect(matchesPartQuery(partName, query)).toBe(true);
-  });
-
-  it.each([
-    ['straw', 'strawberry'],
-    ['paper clip', 'elastic'],
-    ['straw', '4'],
-    ['straw', '🦄'],
-  ])('does not match "%s" with the query "%s"', (partName, query) => {
-    expect(matchesPartQuery(partName, query)).toBe(false);
   });
 });

@@ -1,15 +1,13 @@
+import { memoizeByText } from '../memoize';
 import { materialsByFrequency } from './common-materials';
+import { extractQuantity } from './extract-quantity';
 import type { Material } from './material';
 import { findMaterial } from './materials';
-import { memoizeByText } from '../memoize';
 import { normalizeText } from './normalize-text';
-import { extractLeadingQuantity, extractTrailingQuantity } from './extract-quantity';
 import { parseItemText } from './parse-item-text';
 import { NAME_CACHE_SIZE, resolveMaterial } from './resolve-material';
 
-const QUERY_CACHE_SIZE = 100;
-
-const normalizeName = memoizeByText(normalizeText, NAME_CACHE_SIZE);
+export const normalizeName = memoizeByText(normalizeText, NAME_CACHE_SIZE);
 
 /** Returns true when each of `queryWords` starts a word of `name`, or they start `name` unspaced. */
 function matchesPrefixes(name: string, queryWords: string[]): boolean {
@@ -32,7 +30,7 @@ export function searchMaterials(query: string): Material[] {
     return materialsByFrequency.filter(({ banWarning }) => banWarning === null);
   }
 
-  const { name } = extractLeadingQuantity(extractTrailingQuantity(query.trim()).name);
+  const { name } = extractQuantity(query.trim());
   const queryWords = normalizeText(name).split(' ');
   const filterByNames = (getNames: (material: Material) => readonly string[]): Material[] =>
     materialsByFrequency.filter((material) =>
@@ -46,23 +44,4 @@ export function searchMaterials(query: string): Material[] {
       ...filterByNames((material) => [material.pluralName, ...material.synonyms]),
     ]),
   ];
-}
-
-const parsePartQuery = memoizeByText(
-  (query) => ({
-    words: normalizeText(query).split(' '),
-    // A query without letters, such as "4", would otherwise select every material.
-    materials: new Set(parseItemText(query).ok ? searchMaterials(query) : []),
-  }),
-  QUERY_CACHE_SIZE,
-);
-
-/** Matches by substring, ignoring case and accents, or by a synonym of the part's material. */
-export function matchesPartQuery(partName: string, query: string): boolean {
-  const { words, materials } = parsePartQuery(query);
-  const normalizedName = normalizeName(partName);
-  if (words.every((word) => normalizedName.includes(word))) return true;
-  if (materials.size === 0) return false;
-  const material = resolveMaterial(partName);
-  return material !== null && materials.has(material);
 }

@@ -20,6 +20,17 @@ describe('inferStopConditions', () => {
     ['instant camera', 'camera_flash'],
     ['lazer tag gun', 'laser'],
     ['snowglobe', 'liquid'],
+    ['sensory bottle', 'liquid'],
+    ['12V jeep', 'rechargeable'],
+    ['helicopter with remote', 'rechargeable'],
+    ['rc stunt plane', 'rechargeable'],
+    ['electric pink scooter', 'rechargeable'],
+    ['robot that won’t charge', 'rechargeable'],
+    ['solar robot', 'rechargeable'],
+    ['240v projector', 'mains_powered'],
+    ['train set with transformer', 'mains_powered'],
+    ['robot with crusty batteries', 'damaged_battery'],
+    ['car that feels hot', 'damaged_battery'],
   ])('infers from "%s" the condition %s', (toyName, expectedCondition) => {
     expect(inferStopConditions(toyName)).toContain(expectedCondition);
   });
@@ -34,6 +45,11 @@ describe('inferStopConditions', () => {
     'angel doll',
     'sparkle pony',
     'dragon',
+    'solar system model',
+    'ion blaster',
+    'Dodge Charger',
+    'Transformers robot',
+    'Hot Wheels battery launcher',
     '',
   ])('infers no condition from "%s"', (toyName) => {
     expect(inferStopConditions(toyName)).toEqual([]);

@@ -22,17 +22,31 @@ describe('suggestToyType', () => {
     ['robbot', 'walking-robot'],
     ['NERF gun', 'foam-blaster'],
     ['doll house', 'unpowered-toy'],
+    ['dolls house with lights', 'light-up-toy'],
+    ['baby doll that cries', 'talking-plush'],
+    ['bear with a voice box', 'talking-plush'],
+    ['light blue teddy', 'plain-plush'],
+    ['plush robot', 'plain-plush'],
+    ['plush Furby', 'talking-plush'],
+    ['wooden guitar', 'unpowered-toy'],
+    ['wooden battery train', 'battery-train'],
+    ['jack-in-the-box', 'wind-up-toy'],
     ['plastic dinosaur', 'unpowered-toy'],
   ])('maps "%s" to %s', (toyName, expectedToyType) => {
     expect(suggestToyType(toyName)).toBe(expectedToyType);
   });
 
-  it.each(['Mr Wobbles', 'car', 'electronic puzzle', ''])(
-    'returns unknown for the unclear name "%s"',
-    (toyName) => {
-      expect(suggestToyType(toyName)).toBe('unknown');
-    },
-  );
+  it.each([
+    'Mr Wobbles',
+    'car',
+    'electronic puzzle',
+    'lego motor',
+    'Barbie car',
+    'water blaster',
+    '',
+  ])('returns unknown for the unclear name "%s"', (toyName) => {
+    expect(suggestToyType(toyName)).toBe('unknown');
+  });
 
   it('returns unknown when the name implies a stop condition', () => {
     expect(suggestToyType('rechargeable RC car')).toBe('unknown');

@@ -1,4 +1,4 @@
-import { matchesPartQuery, normalizeText, type Category, type Part } from '@kids-stem/domain';
+import { normalizeText, searchParts, type Category, type Part } from '@kids-stem/domain';
 
 export interface PartFilter {
   query: string;
@@ -23,8 +23,7 @@ export function sortParts(parts: readonly Part[]): Part[] {
 }
 
 export function filterParts(parts: readonly Part[], { query, category }: PartFilter): Part[] {
-  return parts.filter(
-    (part) =>
-      (category === null || part.category === category) && matchesPartQuery(part.name, query),
+  return searchParts(parts, query).filter(
+    (part) => category === null || part.category === category,
   );
 }

@@ -71,6 +71,8 @@ export const toyPartMaterials = defineMaterials('toy_part', [
       'minifigure',
       'minifig',
       'lego figure',
+      'lego minifig',
+      'lego minifigure',
       'lego man',
       'lego person',
       'toy soldier',
@@ -93,6 +95,7 @@ export const toyPartMaterials = defineMaterials('toy_part', [
       'toy block',
       'alphabet block',
       'jenga block',
+      'jenga piece',
     ],
   },
 ]);
