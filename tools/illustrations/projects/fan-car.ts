@@ -143,7 +143,7 @@ export const steps: Illustration[] = [
     ],
     viewpoint: [0.45, 0.85, 1],
   }),
-  () => ({ objects: createPiercedCaps(WHEEL_COLOR) }),
+  () => ({ objects: createPiercedCaps(WHEEL_COLOR), viewpoint: [0.45, 0.85, 1] }),
   () => ({
     objects: [
       createBase(),
