@@ -58,9 +58,9 @@ export async function verifySignInCode(
 
   const now = clock.now();
   const response = await runTransaction(database, async (transaction) => {
+    const isCorrect = await consumeSignInCode(transaction, config.signingSecret, credentials, now);
     // Return instead of throwing, so that the failed attempt is committed.
-    if (!(await consumeSignInCode(transaction, config.signingSecret, credentials, now)))
-      return null;
+    if (!isCorrect) return null;
     const profile = await findOrCreateProfile(transaction, credentials.email, now);
     const session = await createSession(transaction, profile.id, now);
     return { ...session, profile: formatProfile(profile, now) };

@@ -68,9 +68,10 @@ export function applyRescueRequest(
 
 export function applyRescueUpdate(
   row: ToyRescueRow,
-  { symptom, decision = row.decision }: UpdateToyRescueRequest,
+  { symptom, decision: requestedDecision }: UpdateToyRescueRequest,
   template: ToyTemplate,
 ): ToyRescueRow {
+  const decision = requestedDecision ?? row.decision;
   if (!isDecisionAllowed(row, decision)) throw createRefusalError(row, `decision ${decision}`);
   if (symptom && !isDisassemblyAllowed(row)) throw createRefusalError(row, 'symptom');
   if (symptom && !template.symptoms.some(({ id }) => id === symptom)) {

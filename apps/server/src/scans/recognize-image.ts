@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { recognitionSchema, type Recognition } from '@kids-stem/domain';
+import { recognitionSchema, resolveMaterial, type Recognition } from '@kids-stem/domain';
 import type { AppDependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { RecognizerBusyError, type Recognizer } from '../recognizer/recognizer';
@@ -11,8 +11,13 @@ async function runRecognizer(
   signal: AbortSignal,
 ): Promise<Recognition> {
   const firstResult = recognitionSchema.safeParse(await recognizer.analyzeScan(image, signal));
-  if (firstResult.success) return firstResult.data;
-  return recognitionSchema.parse(await recognizer.analyzeScan(image, signal));
+  const recognition =
+    firstResult.data ?? recognitionSchema.parse(await recognizer.analyzeScan(image, signal));
+  const items = recognition.items.map((item) => ({
+    ...item,
+    materialId: item.materialId ?? resolveMaterial(item.name)?.id ?? null,
+  }));
+  return { ...recognition, items };
 }
 
 async function rejectOnAbort(signal: AbortSignal): Promise<never> {

@@ -91,6 +91,10 @@ async function resolveActiveProjectChanges(
   };
 }
 
+function listNewRows<Row>({ writes }: Resolution<Row>): Row[] {
+  return writes.map(({ newRow }) => newRow);
+}
+
 export async function pushChanges(
   transaction: Queryable,
   userId: string,
@@ -127,8 +131,4 @@ export async function pushChanges(
     unchangedActiveProjects: activeProjects.unchangedRows,
     hasReleasedPhotos: releasedPhotoKeys.length > 0,
   };
-}
-
-function listNewRows<Row>({ writes }: Resolution<Row>): Row[] {
-  return writes.map(({ newRow }) => newRow);
 }

@@ -1,10 +1,4 @@
-import {
-  activeProjectSchema,
-  partSchema,
-  type syncRequestSchema,
-  type SyncRequest,
-  type SyncResponse,
-} from '@kids-stem/domain';
+import type { syncRequestSchema, SyncRequest, SyncResponse } from '@kids-stem/domain';
 import type { FastifyBaseLogger } from 'fastify';
 import type { z } from 'zod';
 import { runTransaction, type Queryable } from '../database/database';
@@ -55,15 +49,7 @@ export async function syncAccount(
   const userId = profile.id;
   const now = clock.now();
 
-  const partChanges = validateChanges('part', partSchema, changes.parts, { userId, now });
-  const activeProjectChanges = validateChanges(
-    'activeProject',
-    activeProjectSchema,
-    changes.activeProjects,
-    { userId, now },
-  );
-  const validChanges = { parts: partChanges.rows, activeProjects: activeProjectChanges.rows };
-
+  const { validChanges, rejections } = validateChanges(changes, { userId, now });
   const hasChanges = validChanges.parts.length + validChanges.activeProjects.length > 0;
   const pushResult = hasChanges
     ? await runTransaction(database, (transaction) =>
@@ -88,11 +74,7 @@ export async function syncAccount(
     parts,
     activeProjects,
     projects: projects.map((project) => formatGuide(dependencies, profile, project)),
-    rejections: [
-      ...partChanges.rejections,
-      ...activeProjectChanges.rejections,
-      ...(pushResult?.rejections ?? []),
-    ],
+    rejections: [...rejections, ...(pushResult?.rejections ?? [])],
     serverTime: clock.now().toISOString(),
   };
 }

@@ -1,9 +1,12 @@
 import {
+  activeProjectChangeSchema,
   MAX_CLOCK_SKEW_MS,
   parseUploadKey,
+  partSchema,
   type ActiveProject,
   type Part,
   type SyncRejection,
+  type SyncRequest,
 } from '@kids-stem/domain';
 import { z } from 'zod';
 
@@ -14,10 +17,12 @@ interface ValidationContext {
   now: Date;
 }
 
+const compiledPartSchema = z.compile(partSchema);
+const compiledActiveProjectSchema = z.compile(activeProjectChangeSchema);
 const identifiedChangeSchema = z.object({ id: z.string() });
 
 function findViolation(
-  { updatedAt, photoKey }: SyncedRow,
+  { updatedAt, photoKey }: Pick<SyncedRow, 'updatedAt' | 'photoKey'>,
   { userId, now }: ValidationContext,
 ): Pick<SyncRejection, 'code' | 'message'> | null {
   if (Date.parse(updatedAt) - now.getTime() > MAX_CLOCK_SKEW_MS) {
@@ -32,18 +37,19 @@ function findViolation(
   return null;
 }
 
-/** Validates each change separately, so that an invalid one does not block the others. */
-export function validateChanges<Row extends SyncedRow>(
+function validateRows<
+  Change extends { id: string; updatedAt?: string | null; photoKey: string | null },
+>(
   entity: SyncRejection['entity'],
-  schema: z.ZodType<Row>,
+  schema: z.ZodType<Change>,
   changes: unknown[],
   context: ValidationContext,
-): { rows: Row[]; rejections: SyncRejection[] } {
-  const rows: Row[] = [];
+): { rows: (Change & { updatedAt: string })[]; rejections: SyncRejection[] } {
+  const rows = [];
   const rejections: SyncRejection[] = [];
 
   for (const change of changes) {
-    const { data: row, error } = schema.safeParse(change);
+    const { data: fields, error } = schema.safeParse(change);
     if (error) {
       const id = identifiedChangeSchema.safeParse(change).data?.id ?? null;
       const [issue] = error.issues;
@@ -51,9 +57,28 @@ export function validateChanges<Row extends SyncedRow>(
       rejections.push({ entity, id, code: 'invalid_change', message });
       continue;
     }
+    const row = { ...fields, updatedAt: fields.updatedAt ?? context.now.toISOString() };
     const violation = findViolation(row, context);
     if (violation) rejections.push({ entity, id: row.id, ...violation });
     else rows.push(row);
   }
   return { rows, rejections };
+}
+
+/** Validates each change separately, so that an invalid one does not block the others. */
+export function validateChanges(
+  changes: { parts: unknown[]; activeProjects: unknown[] },
+  context: ValidationContext,
+): { validChanges: SyncRequest['changes']; rejections: SyncRejection[] } {
+  const parts = validateRows('part', compiledPartSchema, changes.parts, context);
+  const activeProjects = validateRows(
+    'activeProject',
+    compiledActiveProjectSchema,
+    changes.activeProjects,
+    context,
+  );
+  return {
+    validChanges: { parts: parts.rows, activeProjects: activeProjects.rows },
+    rejections: [...parts.rejections, ...activeProjects.rejections],
+  };
 }

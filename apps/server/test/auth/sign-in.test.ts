@@ -128,6 +128,23 @@ test('accepts a new code after the attempts of the previous one are used', async
   expect((await verifyCode(server, email, await receiveCode(server, email))).statusCode).toBe(200);
 });
 
+test('rejects a code that a later request replaced', async ({ server, email }) => {
+  const replacedCode = await receiveCode(server, email);
+  await receiveCode(server, email);
+
+  expectError(await verifyCode(server, email, replacedCode), 'invalid_code');
+});
+
+test('answers a wrong code identically with and without an account', async ({
+  server,
+  user,
+  email,
+}) => {
+  const accountResponse = await verifyCode(server, user.email, '000000');
+
+  expect((await verifyCode(server, email, '000000')).json()).toEqual(accountResponse.json());
+});
+
 test('stores only hashes of the address and the code', async ({ server, email }) => {
   const code = await receiveCode(server, email);
 

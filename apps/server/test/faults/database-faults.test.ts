@@ -10,7 +10,7 @@ import { countBlockedQueries } from '../support/inspect-database';
 import { createTestApp, type TestApp } from '../support/test-app';
 
 /** Blocks the request on the profile lock, then terminates every connection of `server`. */
-async function cutConnectionsDuring(
+async function terminateConnectionsDuring(
   { database }: TestApp,
   sendRequest: () => Promise<LightMyRequestResponse>,
 ): Promise<LightMyRequestResponse> {
@@ -28,13 +28,13 @@ async function cutConnectionsDuring(
   }
 }
 
-test('a sync whose connection is cut returns 503 and keeps the acknowledged rows', async ({
+test('a sync whose connection is terminated returns 503 and keeps the acknowledged rows', async ({
   server,
   user,
 }) => {
   const { parts, cursor } = await user.syncChanges({ parts: [buildPart()] });
 
-  const response = await cutConnectionsDuring(server, () =>
+  const response = await terminateConnectionsDuring(server, () =>
     user.sendRequest('POST', '/v1/sync', { cursor, changes: { parts: [buildPart()] } }),
   );
 
@@ -42,10 +42,13 @@ test('a sync whose connection is cut returns 503 and keeps the acknowledged rows
   expect(await user.syncChanges()).toMatchObject({ cursor, parts });
 });
 
-test('a scan whose connection is cut returns 503 and is not counted', async ({ server, user }) => {
+test('a scan whose connection is terminated returns 503 and is not counted', async ({
+  server,
+  user,
+}) => {
   const body = { id: randomUUID(), imageKey: await user.uploadPhoto('scan') };
 
-  const response = await cutConnectionsDuring(server, () =>
+  const response = await terminateConnectionsDuring(server, () =>
     user.sendRequest('POST', '/v1/analyze-scan', body),
   );
 
@@ -53,13 +56,13 @@ test('a scan whose connection is cut returns 503 and is not counted', async ({ s
   expect(await user.getScanCount()).toBe(0);
 });
 
-test('the pool still serves requests after more cuts than it has connections', async ({
+test('the pool still serves requests after more terminations than it has connections', async ({
   server,
   user,
 }) => {
   const changes = { parts: [buildPart()] };
   for (let cutCount = 0; cutCount <= server.database.$client.options.max; cutCount += 1) {
-    await cutConnectionsDuring(server, () =>
+    await terminateConnectionsDuring(server, () =>
       user.sendRequest('POST', '/v1/sync', { cursor: 0, changes }),
     );
   }

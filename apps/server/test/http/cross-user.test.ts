@@ -3,6 +3,8 @@ import { parseUploadKey } from '@kids-stem/domain';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { detectedItems } from '../../src/scans/tables';
+import { SAMPLE_TRAY_ITEMS } from '../fakes/sample-tray';
+import { createRescueClient, WITHHELD_CONTENT } from '../rescue/rescue-client';
 import { expectError } from '../support/assertions';
 import { buildActiveProject, buildPart, buildTombstone } from '../support/builders';
 import { test as serverTest } from '../support/fixtures';
@@ -73,6 +75,14 @@ test("match-projects does not count another user's parts", async ({ owner, proUs
   expect(response.json().totalCount).toBe(0);
 });
 
+test("match-projects does not mark another user's completed project", async ({ proUser }) => {
+  const body = { items: SAMPLE_TRAY_ITEMS };
+
+  const response = await proUser.sendRequest('POST', '/v1/match-projects', body);
+
+  expect(response.json().projects[0]).toMatchObject({ id: 'cup-tower', isCompleted: false });
+});
+
 test("saving a project with another user's id leaves their project unchanged", async ({
   owner,
   proUser,
@@ -134,6 +144,15 @@ test("rescue-toy returns 404 for another user's photo", async ({ proUser, resour
   const body = { id: randomUUID(), toyName: 'car', imageKey: resources.rescue.imageKey };
 
   expectError(await proUser.sendRequest('POST', '/v1/rescue-toy', body), 'not_found');
+});
+
+test("rescue-toy does not reuse the hazard check of another user's id", async ({
+  proUser,
+  resources,
+}) => {
+  const rescue = await createRescueClient(proUser);
+
+  expect(await rescue.save({ id: resources.rescue.id })).toMatchObject(WITHHELD_CONTENT);
 });
 
 test("the rescue list omits another user's rescues", async ({ proUser }) => {

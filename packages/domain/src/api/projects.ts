@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   conditionSchema,
+  createOptionalSchema,
   idSchema,
   nameSchema,
   quantitySchema,
@@ -28,10 +29,10 @@ export const matchItemSchema = z.object({
 export type MatchItem = z.infer<typeof matchItemSchema>;
 
 export const matchPartSchema = z.object({
-  id: idSchema.optional(),
+  id: idSchema.nullish(),
   name: nameSchema,
   quantity: quantitySchema,
-  condition: conditionSchema.default('good'),
+  condition: createOptionalSchema(conditionSchema, 'good'),
   deletedAt: z.string().nullish(),
 });
 export type MatchPart = z.infer<typeof matchPartSchema>;

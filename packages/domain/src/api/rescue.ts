@@ -20,8 +20,9 @@ export const rescueToyRequestSchema = z.object({
 export type RescueToyRequest = z.infer<typeof rescueToyRequestSchema>;
 
 export const updateToyRescueRequestSchema = z.object({
+  /** Null removes the stored symptom. */
   symptom: slugSchema.nullish(),
-  decision: rescueDecisionSchema.optional(),
+  decision: rescueDecisionSchema.nullish(),
 });
 export type UpdateToyRescueRequest = z.infer<typeof updateToyRescueRequestSchema>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { activeProjectSchema, type ActiveProject } from '../entities/active-project';
-import { timestampSchema } from '../entities/fields';
+import { createOptionalSchema, timestampSchema } from '../entities/fields';
 import { partSchema, type Part } from '../entities/part';
 import { projectSchema } from '../entities/project';
 
@@ -10,8 +10,15 @@ export const MAX_SYNC_CHANGE_COUNT = 5000;
 /** A change whose `updatedAt` is further ahead of the server's clock is rejected. */
 export const MAX_CLOCK_SKEW_MS = 5 * 60 * 1000;
 
+export const activeProjectChangeSchema = activeProjectSchema.extend({
+  measurements: createOptionalSchema(activeProjectSchema.shape.measurements, []),
+  isSubtractionResolved: createOptionalSchema(z.boolean(), false),
+  /** The default is the time of arrival at the server. */
+  updatedAt: timestampSchema.nullish(),
+});
+
 // The server validates each row separately, so that one invalid row does not block the others.
-const changeListSchema = z.array(z.unknown()).max(MAX_SYNC_CHANGE_COUNT).default([]);
+const changeListSchema = createOptionalSchema(z.array(z.unknown()).max(MAX_SYNC_CHANGE_COUNT), []);
 
 export const syncRequestSchema = z.object({
   cursor: z.int().nonnegative(),

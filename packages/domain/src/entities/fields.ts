@@ -27,6 +27,14 @@ export function createTextSchema(maxLength: number): z.ZodString {
     );
 }
 
+/** Like `schema.default(defaultValue)`, but also for null, which the API uses for an absent value. */
+export function createOptionalSchema<Schema extends z.ZodType>(
+  schema: Schema,
+  defaultValue: z.output<Schema>,
+): z.ZodType<z.output<Schema>> {
+  return schema.nullish().transform((value) => value ?? defaultValue);
+}
+
 export const idSchema = z.uuid().toLowerCase();
 export const slugSchema = z
   .string()
