@@ -27,7 +27,7 @@ export const ERROR_TEXT_BY_CODE: Record<ApiErrorCode, string> = {
   purchase_invalid: 'The store couldn’t confirm this purchase',
   purchase_pending: 'This purchase is waiting for approval. Pro starts as soon as it goes through.',
   purchase_revoked: 'This purchase was refunded or cancelled',
-  rate_limited: 'Too many tries. Wait a few minutes and try again.',
+  rate_limited: 'Too many tries. You can try again within an hour.',
   internal_error: GENERIC_ERROR_TEXT,
   scan_failed: 'Scan failed, try again',
   service_busy: SERVICE_BUSY_TEXT,

@@ -20,7 +20,7 @@ interface Exchange<Row> {
   clockReading: ClockReading;
 }
 
-/** The rows of one entity: the outbox laid over the server rows. An unchanged row keeps its identity. */
+/** The rows of one entity: the outbox merged with the server rows. Unchanged rows keep their identity. */
 export class SyncedCollection<Row extends SyncedRow> {
   private readonly repository: RowRepository<Row>;
   private readonly serverRowsById: Map<string, Row>;
@@ -88,9 +88,10 @@ export class SyncedCollection<Row extends SyncedRow> {
     for (const id of new Set([...sentRowsById.keys(), ...receivedRowsById.keys()])) {
       const serverRow = receivedRowsById.get(id) ?? this.serverRowsById.get(id) ?? null;
       const rejectionCode = rejectionCodesById.get(id);
+      const sentRow = sentRowsById.get(id);
       let entry = this.entriesById.get(id) ?? null;
       // The response says nothing about an edit that was made while the request was in flight.
-      const wasSent = entry?.row.updatedAt === sentRowsById.get(id)?.updatedAt;
+      const wasSent = sentRow !== undefined && sentRow.updatedAt === entry?.row.updatedAt;
 
       if (entry && wasSent) {
         if (rejectionCode === 'clock_ahead') {
@@ -100,7 +101,10 @@ export class SyncedCollection<Row extends SyncedRow> {
         }
       }
       if (entry && serverRow && this.mergeRow(serverRow, entry.row) === serverRow) entry = null;
-      if (entry && wasSent && rejectionCode === 'clock_ahead') correctedRows.push(entry.row);
+      if (entry && wasSent && rejectionCode === 'clock_ahead') {
+        // Unlike `entry.row`, `sentRow` omits a photo that could not be uploaded.
+        correctedRows.push({ ...sentRow, updatedAt: entry.row.updatedAt });
+      }
       this.writeVersions(transaction, id, { serverRow, entry });
     }
     return correctedRows;

@@ -7,7 +7,7 @@ export const ROW_COUNT_PER_REQUEST = 250;
 
 /** Sends `rows` in chunks and stores the server's changes. Without rows, it sends one empty request. */
 export async function exchangeRows(context: SyncContext, rows: SyncedRow[]): Promise<void> {
-  // Deletions go first, since they make room under the part limit.
+  // Deletions go first, since they free capacity under the part limit.
   const queue = [
     ...rows.filter(({ deletedAt }) => deletedAt !== null),
     ...rows.filter(({ deletedAt }) => deletedAt === null),

@@ -38,7 +38,7 @@ function needsUpload(replica: Replica, row: SyncedRow): row is SyncedRow & { pho
   return getPhotoKey(row) !== null && row.photoKey !== getServerPhotoKey(replica, row);
 }
 
-/** Returns as many rejected parts as a deletion or an upgrade has made room for. */
+/** Returns the rejected parts that fit within the part limit after a deletion or an upgrade. */
 function listRetryableParts({ replica, getPlanLimits }: SyncContext): SyncedRow[] {
   const rejectedParts = replica.parts
     .listEntries()
@@ -49,7 +49,7 @@ function listRetryableParts({ replica, getPlanLimits }: SyncContext): SyncedRow[
   return rejectedParts.slice(0, Math.max(0, capacity));
 }
 
-/** When the photo is refused or its file is gone, sends `row` with the server's current photo. */
+/** When the photo is refused or its file is missing, sends `row` with the server's current photo. */
 async function sendRowWithPhoto(
   context: SyncContext,
   row: SyncedRow & { photoKey: string },

@@ -80,7 +80,7 @@ function expectNoLostCompletion({ devices: [{ store }], completions }: SyncSimul
 }
 
 it(
-  'converges without losing an edit, whatever the clocks do',
+  'converges without losing an edit under arbitrary clock changes',
   { timeout: TIMEOUT_MS },
   async () => {
     const property = fc.asyncProperty(fc.array(operationArbitrary, OPERATION_COUNT), (operations) =>

@@ -57,7 +57,7 @@ it('lets a later edit beat a queued edit from a clock that is a year ahead', asy
   expect(getQuantities()).toEqual([3, 3]);
 });
 
-it('syncs a queued edit after a clock that was a year ahead is set right', async () => {
+it('syncs a queued edit after a clock that was a year ahead is corrected', async () => {
   const { skewedDevice, otherDevice, editQuantity, getQuantities } = await createSharedPart();
   skewedDevice.clockSkewMs = YEAR_MS;
   editQuantity(skewedDevice, 2);

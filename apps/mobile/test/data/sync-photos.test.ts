@@ -47,7 +47,7 @@ describe('uploads', () => {
     expect(device.network.findRequests('/v1/upload')).toHaveLength(1);
   });
 
-  it('holds back only the row whose upload failed', async () => {
+  it('defers only the row whose upload failed', async () => {
     const [device, otherDevice] = await server.signInTwoDevices();
     device.network.failRequests('/v1/upload', 'storage_unavailable');
     device.addPart({ photoKey: await storePhoto(device, 'part') });
@@ -71,6 +71,17 @@ describe('uploads', () => {
 
     expect(otherDevice.store.listParts()).toEqual([{ ...part, photoKey: null }]);
     expect(device.store.getRowSyncState(part)).toBe('photo_refused');
+  });
+
+  it('omits a refused photo from a row that is resent with a corrected time', async () => {
+    const [device, otherDevice] = await server.signInTwoDevices();
+    device.network.failRequests('/v1/upload', 'image_corrupt');
+    device.clockSkewMs = DAY_MS;
+    const { id } = device.addPart({ photoKey: await storePhoto(device, 'part') });
+
+    await syncInOrder(device, otherDevice);
+
+    expect(otherDevice.getPart(id).photoKey).toBeNull();
   });
 
   it('clears the photo_refused mark at the next edit', async () => {
