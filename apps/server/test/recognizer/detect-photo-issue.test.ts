@@ -26,10 +26,10 @@ test('reports an out-of-focus photo as blurred', async () => {
 });
 
 test('reports horizontal motion blur as blurred', async () => {
-  const motionKernel = { width: 61, height: 3, kernel: Array(61 * 3).fill(1) };
-  const photo = drawPhoto('<rect x="400" y="300" width="300" height="300"/>');
+  const square = `<filter id="motion"><feGaussianBlur stdDeviation="12 0"/></filter>
+    <rect x="400" y="300" width="300" height="300" filter="url(#motion)"/>`;
 
-  expect(await detectIssue(photo.convolve(motionKernel))).toBe('blurred');
+  expect(await detectIssue(drawPhoto(square))).toBe('blurred');
 });
 
 test('does not report a surface without edges as blurred', async () => {

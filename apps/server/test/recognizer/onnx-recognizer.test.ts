@@ -7,7 +7,14 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { hasModelFiles, modelFileNames } from '../../src/recognizer/model-files';
 import { OnnxRecognizer } from '../../src/recognizer/onnx-recognizer';
-import { drawPaperClips, drawPhoto } from './support/drawn-photos';
+import {
+  drawPaperClips,
+  drawPhoto,
+  drawTray,
+  paperClips,
+  photoHeight,
+  photoWidth,
+} from './support/drawn-photos';
 import { createTemporaryDirectory } from './support/temporary-directory';
 
 const modelDirectory = process.env.MODEL_DIRECTORY ?? 'models';
@@ -42,6 +49,66 @@ describe.skipIf(!hasModelFiles(modelDirectory))('with model files', () => {
     expect(items).toMatchObject([
       { materialId: 'paper-clip', name: 'paper clip', category: 'fastener', quantity: 3 },
     ]);
+  });
+
+  test('puts a box around each paper clip', async () => {
+    const { items } = await recognizePhoto(drawPaperClips());
+
+    const centers = items[0].boundingBoxes.map((box) => [
+      box.x + box.width / 2,
+      box.y + box.height / 2,
+    ]);
+    const expectedCenters = paperClips.map(({ x, y }) => [
+      expect.closeTo(x / photoWidth, 1),
+      expect.closeTo(y / photoHeight, 1),
+    ]);
+    expect(centers).toEqual(expect.arrayContaining(expectedCenters));
+  });
+
+  test('lists each material of a mixed tray', async () => {
+    const materialIds = ['cardboard-tube', 'paper-cup', 'rubber-band', 'scissors'];
+
+    const { items } = await recognizePhoto(await drawTray(materialIds));
+
+    expect(items.map(({ materialId }) => materialId).sort()).toEqual(materialIds);
+  });
+
+  test('reports a dark photo and lists no item', async () => {
+    expect(await recognizePhoto(drawPaperClips().linear(0.15))).toEqual({
+      items: [],
+      photoIssue: 'dark',
+    });
+  });
+
+  test('reports a blurred photo', async () => {
+    expect(await recognizePhoto(drawPaperClips().blur(8))).toMatchObject({ photoIssue: 'blurred' });
+  });
+
+  test.each(['b-w', 'cmyk'])('recognizes a photo in the %s color space', async (colorSpace) => {
+    const { items } = await recognizePhoto(drawPaperClips().toColorspace(colorSpace));
+
+    expect(items).toMatchObject([{ materialId: 'paper-clip' }]);
+  });
+
+  test.each([
+    [1, 1],
+    [1600, 1],
+    [2, 1600],
+  ])('finds no item in a blank photo of %i by %i pixels', async (width, height) => {
+    const { items } = await recognizePhoto(drawPhoto().resize(width, height, { fit: 'fill' }));
+
+    expect(items).toEqual([]);
+  });
+
+  test('analyzes the next photo after a scan is aborted', async () => {
+    const controller = new AbortController();
+    const abortedScan = recognizer.analyzeScan(await drawPhoto().toBuffer(), controller.signal);
+    controller.abort();
+    await expect(abortedScan).rejects.toBe(controller.signal.reason);
+
+    const { items } = await recognizePhoto(drawPaperClips());
+
+    expect(items).toMatchObject([{ materialId: 'paper-clip' }]);
   });
 
   test('finds no item on an empty surface', async () => {

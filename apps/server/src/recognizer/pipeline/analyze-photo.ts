@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import type { Recognition } from '@kids-stem/domain';
 
 import { buildItems } from './build-items';
@@ -13,6 +15,7 @@ import {
 } from './material-classifier';
 import { decodePhoto, getPhotoBox } from './photo';
 import { proposeRegions } from './propose-regions';
+import { refineEmbeddings } from './refine-embeddings';
 import type { Region } from './regions';
 import { selectDetections } from './select-detections';
 import type { VisionModels } from './vision-models';
@@ -39,10 +42,16 @@ export async function analyzePhoto(
     return { recognition: { items: [], photoIssue }, rankedMaterialIds: [] };
 
   const photoBox = { ...getPhotoBox(photo), score: 1 };
-  const photoScores = (await embedRegions(photo, [photoBox], models)).flatMap(({ embedding }) =>
-    classifier.classifyEmbedding(embedding),
+  const firstViews = await embedRegions(photo, [photoBox, ...proposals], models);
+  const [wholePhoto, ...embeddedRegions] = await refineEmbeddings(
+    photo,
+    firstViews,
+    models,
+    classifier,
   );
-  const embeddedRegions = await embedRegions(photo, proposals, models);
+  assert(wholePhoto);
+  const photoScores = classifier.classifyEmbedding(wholePhoto.embedding);
+
   const detections = selectDetections(classifyRegions(embeddedRegions, photoScores, classifier));
   const regions =
     detections.length > 0

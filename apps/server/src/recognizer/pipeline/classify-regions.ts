@@ -1,6 +1,11 @@
-import { areSeparate, type ScoredBox } from './boxes';
+import { areSeparate } from './boxes';
 import type { EmbeddedRegion } from './embed-regions';
-import { type ClassScore, type MaterialClassifier, normalizeScores } from './material-classifier';
+import {
+  type ClassScore,
+  isMaterialClass,
+  type MaterialClassifier,
+  normalizeScores,
+} from './material-classifier';
 import type { Region } from './regions';
 import { computeDotProduct, normalizeVector, scaleVector, sumVectors } from './vectors';
 
@@ -24,9 +29,11 @@ export function classifyRegions(
     scores: classifier.classifyEmbedding(poolSimilarEmbeddings(region, embeddedRegions)),
   }));
   return regions.map(({ box, scores }) => {
+    // Two objects that are no material are rarely alike, so only materials support each other.
     const otherScores = regions
       .filter((other) => areSeparate(other.box, box))
-      .flatMap((other) => other.scores);
+      .flatMap((other) => other.scores)
+      .filter(({ classId }) => isMaterialClass(classId));
     return { box, scores: applyPrior(scores, [...photoScores, ...otherScores]) };
   });
 }

@@ -52,7 +52,10 @@ function computeDifferences(
 
 function findPeak(values: Uint8Array): number {
   const histogram = new Uint32Array(256);
-  for (const value of values) histogram[value] = (histogram[value] ?? 0) + 1;
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index] ?? 0;
+    histogram[value] = (histogram[value] ?? 0) + 1;
+  }
 
   let higherCount = 0;
   for (let value = 255; value > 0; value--) {

@@ -8,6 +8,12 @@ const cropMargin = 0.1;
 /** A larger batch needs more memory and is no faster. */
 const batchSize = 8;
 
+/** A region this many times as wide as it is high shows an item lying on its side. */
+const minLyingAspectRatio = 1.4;
+
+/** The `alternate` view is mirrored, and a lying item is turned upright in it. */
+type View = 'original' | 'alternate';
+
 export interface EmbeddedRegion {
   box: ScoredBox;
   embedding: Float32Array;
@@ -18,8 +24,9 @@ export async function embedRegions(
   photo: Photo,
   boxes: ScoredBox[],
   models: VisionModels,
+  view: View = 'original',
 ): Promise<EmbeddedRegion[]> {
-  const crops = await Promise.all(boxes.map((box) => cropRegion(photo, box)));
+  const crops = await Promise.all(boxes.map((box) => cropRegion(photo, box, view)));
   const embeddings: Float32Array[] = [];
   for (let start = 0; start < crops.length; start += batchSize) {
     const batch = crops.slice(start, start + batchSize).map(({ pixels }) => pixels);
@@ -32,14 +39,21 @@ export async function embedRegions(
   });
 }
 
-function cropRegion(photo: Photo, box: Box): Promise<Photo> {
+async function cropRegion(photo: Photo, box: Box, view: View): Promise<Photo> {
   const frame = expandBox(box, getWidth(box) * cropMargin, getHeight(box) * cropMargin);
-  return renderPhoto(
+  const crop = await renderPhoto(
     openPhoto(photo, intersectBoxes(frame, getPhotoBox(photo))).resize({
       width: encoderInputSize,
       height: encoderInputSize,
       fit: 'contain',
       background: 'gray',
     }),
+  );
+  if (view === 'original') return crop;
+  const isLying = getWidth(box) > minLyingAspectRatio * getHeight(box);
+  return renderPhoto(
+    openPhoto(crop)
+      .rotate(isLying ? 90 : 0)
+      .flop(),
   );
 }

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import sharp from 'sharp';
 
 export const photoWidth = 1200;
@@ -28,4 +30,19 @@ export function drawPaperClips(background?: string) {
         stroke="${color}" stroke-width="7" stroke-linecap="round"/>`,
   );
   return drawPhoto(paths.join(''), background);
+}
+
+/** Lays out the app's illustrations of up to four materials in a 2 by 2 grid. */
+export async function drawTray(materialIds: string[]) {
+  const illustrations = materialIds.map(async (materialId, index) => {
+    const url = new URL(`../../../../mobile/assets/materials/${materialId}.webp`, import.meta.url);
+    return {
+      input: await sharp(await readFile(url))
+        .resize(380, 380, { fit: 'inside' })
+        .toBuffer(),
+      left: 150 + (index % 2) * 520,
+      top: 50 + Math.floor(index / 2) * 420,
+    };
+  });
+  return drawPhoto().composite(await Promise.all(illustrations));
 }
