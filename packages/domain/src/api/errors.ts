@@ -35,4 +35,3 @@ export const errorResponseSchema = z.object({
   /** Technical text for logs. The app maps `code` to the text that users see. */
   message: z.string(),
 });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;

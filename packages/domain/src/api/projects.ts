@@ -16,9 +16,9 @@ import {
 } from '../entities/project';
 
 export const MAX_MATCH_ITEM_COUNT = 200;
-export const MAX_MATCH_PART_COUNT = 10_000;
+const MAX_MATCH_PART_COUNT = 10_000;
 
-export const matchItemSchema = z.object({
+const matchItemSchema = z.object({
   name: nameSchema,
   quantity: quantitySchema,
   /** Marks that DetectedItem as confirmed. */
@@ -28,7 +28,7 @@ export const matchItemSchema = z.object({
 });
 export type MatchItem = z.infer<typeof matchItemSchema>;
 
-export const matchPartSchema = z.object({
+const matchPartSchema = z.object({
   id: idSchema.nullish(),
   name: nameSchema,
   quantity: quantitySchema,
@@ -37,7 +37,7 @@ export const matchPartSchema = z.object({
 });
 export type MatchPart = z.infer<typeof matchPartSchema>;
 
-export const matchFiltersSchema = z.object({
+const matchFiltersSchema = z.object({
   age: ageSchema.nullish(),
   maxMinutes: z.int().positive().nullish(),
   difficulty: difficultySchema.nullish(),
@@ -52,7 +52,7 @@ export const matchProjectsRequestSchema = z.object({
 });
 export type MatchProjectsRequest = z.infer<typeof matchProjectsRequestSchema>;
 
-export const projectMatchSchema = projectSummarySchema.extend({
+const projectMatchSchema = projectSummarySchema.extend({
   /** The catalog project id. */
   id: slugSchema,
   coverage: z.number().min(0).max(1),
@@ -62,7 +62,7 @@ export const projectMatchSchema = projectSummarySchema.extend({
 export type ProjectMatch = z.infer<typeof projectMatchSchema>;
 
 /** The one material that would bring the most projects to full coverage. */
-export const suggestedMaterialSchema = z.object({
+const suggestedMaterialSchema = z.object({
   materialId: slugSchema,
   projectCount: z.int().positive(),
 });

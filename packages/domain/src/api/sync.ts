@@ -30,10 +30,10 @@ export interface SyncRequest {
   changes: { parts: Part[]; activeProjects: ActiveProject[] };
 }
 
-export const rejectionCodeSchema = z.enum(['clock_ahead', 'part_limit_reached', 'invalid_change']);
+const rejectionCodeSchema = z.enum(['clock_ahead', 'part_limit_reached', 'invalid_change']);
 export type RejectionCode = z.infer<typeof rejectionCodeSchema>;
 
-export const syncRejectionSchema = z.object({
+const syncRejectionSchema = z.object({
   entity: z.enum(['part', 'activeProject']),
   /** Null when the rejected row has no string `id`. */
   id: z.string().nullable(),

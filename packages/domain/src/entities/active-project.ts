@@ -6,7 +6,7 @@ export const MAX_MEASUREMENT_COUNT = 6;
 export const MAX_MEASUREMENT_VALUE = 99_999;
 export const measurementSchema = z.number().min(0).max(MAX_MEASUREMENT_VALUE);
 
-export const activeProjectStatusSchema = z.enum(['active', 'completed', 'abandoned']);
+const activeProjectStatusSchema = z.enum(['active', 'completed', 'abandoned']);
 export type ActiveProjectStatus = z.infer<typeof activeProjectStatusSchema>;
 
 export const activeProjectSchema = z.object({

@@ -9,7 +9,7 @@ import {
 } from './fields';
 import { uploadKeySchema } from './image-keys';
 
-export const partSourceSchema = z.enum(['scan', 'manual', 'rescue']);
+const partSourceSchema = z.enum(['scan', 'manual', 'rescue']);
 export type PartSource = z.infer<typeof partSourceSchema>;
 
 /** A user's stock of one item. `resolveMaterial(name)` gives its Material. */

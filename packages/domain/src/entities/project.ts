@@ -63,8 +63,7 @@ export const projectMaterialSchema = z.object({
 });
 export type ProjectMaterial = z.infer<typeof projectMaterialSchema>;
 
-export const stepPartSchema = z.object({ materialId: slugSchema, quantity: quantitySchema });
-export type StepPart = z.infer<typeof stepPartSchema>;
+const stepPartSchema = z.object({ materialId: slugSchema, quantity: quantitySchema });
 
 export const projectStepSchema = z.object({
   /** The step number, starting at 1. */

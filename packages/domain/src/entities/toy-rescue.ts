@@ -47,9 +47,8 @@ export const symptomSchema = z.object({
   /** Simplest first. */
   fixes: z.array(z.string().min(1)),
 });
-export type Symptom = z.infer<typeof symptomSchema>;
 
-export const candidatePartSchema = z.object({
+const candidatePartSchema = z.object({
   materialId: slugSchema,
   name: nameSchema,
   category: categorySchema,
@@ -60,7 +59,7 @@ export const candidatePartSchema = z.object({
 });
 export type CandidatePart = z.infer<typeof candidatePartSchema>;
 
-export const rescueStepSchema = z.object({
+const rescueStepSchema = z.object({
   title: z.string(),
   text: z.string(),
   caution: z.string().nullable(),
@@ -68,7 +67,6 @@ export const rescueStepSchema = z.object({
   imageKey: z.string(),
   imageUrl: z.string(),
 });
-export type RescueStep = z.infer<typeof rescueStepSchema>;
 
 /**
  * `steps`, `stepDetails`, `symptoms`, `reassemblySteps`, `toolIds` and `candidateParts` are empty

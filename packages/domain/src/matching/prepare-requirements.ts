@@ -22,7 +22,7 @@ export interface PreparedRequirement extends Requirement {
 
 interface PreparedRequirements {
   requirements: PreparedRequirement[];
-  /** The materials that several requirements accept, except bulk ones, which never run out. */
+  /** The materials that several requirements accept, except bulk ones, whose capacity is infinite. */
   sharedMaterialIds: string[];
 }
 

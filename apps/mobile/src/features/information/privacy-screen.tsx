@@ -43,7 +43,7 @@ const SECTIONS: ArticleSection[] = [
     title: 'Deleting everything',
     points: [
       'Delete your account in Settings to remove all your records and photos from our server and from this device.',
-      'We keep a store’s purchase number, with no link to you, so that a refunded purchase cannot be used again.',
+      'If a purchase was refunded or replaced, we keep its store number, with no link to you, so that it cannot be used again.',
     ],
   },
 ];
