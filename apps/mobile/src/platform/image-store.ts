@@ -2,7 +2,7 @@
 export interface ImageStore {
   /** Returns a URI that an image view can load, or null when `imageKey` is not stored. */
   findUri(imageKey: string): string | null;
-  /** Copies a temporary file, such as the PhotoPicker's result, into the store. */
+  /** Copies a temporary file, such as the PhotoPicker's result, and may delete the source. */
   copyImage(imageKey: string, sourceUri: string): Promise<void>;
   writeImage(imageKey: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   readImage(imageKey: string): Promise<Uint8Array<ArrayBuffer>>;

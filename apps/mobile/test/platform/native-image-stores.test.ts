@@ -29,6 +29,16 @@ it('keeps a copied image after its temporary source is deleted', async () => {
   expect(await store.readImage(imageKey)).toEqual(bytes);
 });
 
+it('leaves no copy of a photo after the store is deleted', async () => {
+  const store = await stores.openImageStore('user-1');
+  contentsByUri.set('file:///cache/picked.jpg', bytes);
+  await store.copyImage(imageKey, 'file:///cache/picked.jpg');
+
+  await stores.deleteImageStore('user-1');
+
+  expect([...contentsByUri.keys()]).toEqual([]);
+});
+
 it('resolves deleteImage for a key that is not stored', async () => {
   const store = await stores.openImageStore('user-1');
 

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import ImageCropPicker from 'react-native-image-crop-picker';
 import { createNativePhotoPicker } from '../../src/platform/native/native-photo-picker';
 
@@ -19,6 +20,8 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 const picker = createNativePhotoPicker();
+
+beforeEach(() => jest.clearAllMocks());
 
 it.each([
   ['camera', 'openCamera'],
@@ -44,6 +47,33 @@ it('returns the re-encoded file instead of the file with EXIF tags', async () =>
     status: 'picked',
     photo: { uri: 'file:///picked.encoded.jpeg' },
   });
+});
+
+it('deletes every file that the camera wrote', async () => {
+  const { image, expectedPaths } = Platform.select({
+    ios: {
+      image: { path: '/tmp/picker/resized.jpg', filename: null },
+      expectedPaths: ['/tmp/picker/resized.jpg'],
+    },
+    android: {
+      image: { path: 'file:///Pictures/resized.jpg', filename: 'original.jpg' },
+      expectedPaths: ['file:///Pictures/resized.jpg', 'file:///Pictures/original.jpg'],
+    },
+  });
+  ImageCropPicker.openCamera.mockResolvedValue(image);
+
+  await picker.pickPhoto('camera');
+
+  expect(ImageCropPicker.cleanSingle.mock.calls.flat()).toEqual(expectedPaths);
+});
+
+it('deletes only the resized copy of a library photo', async () => {
+  const path = 'file:///Pictures/resized.jpg';
+  ImageCropPicker.openPicker.mockResolvedValue({ path, filename: 'original.jpg' });
+
+  await picker.pickPhoto('library');
+
+  expect(ImageCropPicker.cleanSingle.mock.calls.flat()).toEqual([path]);
 });
 
 it.each([

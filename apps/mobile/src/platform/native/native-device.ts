@@ -14,6 +14,8 @@ import type { Device } from '../device';
 const SPEECH_RATE = 0.9;
 
 export function createNativeDevice(): Device {
+  let keepAwakeCount = 0;
+
   return {
     getRegionCode: () => getLocales()[0].regionCode,
     openAppSettings: () => Linking.openSettings(),
@@ -28,9 +30,12 @@ export function createNativeDevice(): Device {
     },
 
     keepScreenAwake() {
-      const activation = activateKeepAwakeAsync().catch(console.warn);
+      // The screen stays awake while any tag is active, so each caller gets its own.
+      keepAwakeCount += 1;
+      const tag = `keep-awake-${keepAwakeCount}`;
+      const activation = activateKeepAwakeAsync(tag).catch(console.warn);
       return () => {
-        activation.then(() => deactivateKeepAwake()).catch(console.warn);
+        activation.then(() => deactivateKeepAwake(tag)).catch(console.warn);
       };
     },
 
@@ -38,6 +43,8 @@ export function createNativeDevice(): Device {
       speak(text, {
         language: 'en',
         rate: SPEECH_RATE,
+        // On iOS, silent mode mutes the app's default audio session.
+        useApplicationAudioSession: false,
         onDone: onEnd,
         onStopped: onEnd,
         onError: onEnd,

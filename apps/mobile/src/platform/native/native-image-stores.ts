@@ -28,8 +28,9 @@ function createImageStore(directory: Directory): ImageStore {
       return file.exists ? file.uri : null;
     },
 
+    // A move leaves no photo in the cache directory, which outlives the account.
     copyImage: (imageKey, sourceUri) =>
-      new File(sourceUri).copy(getFile(imageKey), { overwrite: true }),
+      new File(sourceUri).move(getFile(imageKey), { overwrite: true }),
 
     async writeImage(imageKey, bytes) {
       // Write, then rename, so that an interrupted write leaves no truncated image under imageKey.

@@ -1,8 +1,9 @@
 import { MAX_PHOTO_SIDE } from '@kids-stem/domain';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import ImageCropPicker, { type Options } from 'react-native-image-crop-picker';
+import { Platform } from 'react-native';
+import ImageCropPicker, { type Image, type Options } from 'react-native-image-crop-picker';
 import { z } from 'zod';
-import type { PhotoPicker, PickPhotoResult } from '../photo-picker';
+import type { PhotoPicker, PhotoSource, PickPhotoResult } from '../photo-picker';
 
 const JPEG_QUALITY = 0.85;
 
@@ -21,12 +22,12 @@ export function createNativePhotoPicker(): PhotoPicker {
   return {
     async pickPhoto(source) {
       try {
-        const { path } = await (source === 'camera'
+        const image = await (source === 'camera'
           ? ImageCropPicker.openCamera(PICKER_OPTIONS)
           : ImageCropPicker.openPicker(PICKER_OPTIONS));
-        const uri = await encodeWithoutMetadata(path);
-        // On Android the picker writes outside the cache directory, where nothing else deletes it.
-        ImageCropPicker.cleanSingle(path).catch(console.warn);
+        const uri = await encodeWithoutMetadata(image.path).finally(() =>
+          deletePickerFiles(image, source),
+        );
         return { status: 'picked', photo: { uri } };
       } catch (error) {
         return convertPickerError(error);
@@ -40,6 +41,17 @@ async function encodeWithoutMetadata(path: string): Promise<string> {
   const image = await ImageManipulator.manipulate(path).renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   return uri;
+}
+
+/** On Android the picker writes outside the cache directory, where nothing else deletes a file. */
+function deletePickerFiles({ path, filename }: Image, source: PhotoSource): void {
+  ImageCropPicker.cleanSingle(path).catch(console.warn);
+
+  // Android's camera also leaves its full-size original, with any GPS tags, next to `path`.
+  if (Platform.OS === 'android' && source === 'camera') {
+    const directory = path.slice(0, path.lastIndexOf('/'));
+    ImageCropPicker.cleanSingle(`${directory}/${filename}`).catch(console.warn);
+  }
 }
 
 function convertPickerError(error: unknown): PickPhotoResult {
