@@ -1,4 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
+import { z } from 'zod';
 
 // eas.json sets APP_VARIANT for the development build, which reaches a local server over HTTP.
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
@@ -23,6 +25,9 @@ const config: ExpoConfig = {
         'STEM Builder uses the camera to photograph your materials, toys and finished builds.',
       NSPhotoLibraryUsageDescription:
         'STEM Builder lets you choose a photo of your materials, a toy or a finished build.',
+      // The share sheet's "Save Image" action needs this description.
+      NSPhotoLibraryAddUsageDescription:
+        'STEM Builder saves the photo of your build when you choose Save Image.',
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: isDevelopmentBuild,
@@ -34,7 +39,10 @@ const config: ExpoConfig = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#FFE29A' },
     permissions: ['android.permission.CAMERA'],
+    // WRITE_EXTERNAL_STORAGE stays: the photo picker requires it up to Android 10.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.READ_MEDIA_VIDEO',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -56,9 +64,25 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-iap',
     'expo-image',
-    'expo-localization',
+    // The text is English only, and a mirrored layout would mirror the boxes on a scan photo.
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
   ],
 };
 
-export default config;
+function validateApiUrl<ModConfig>(modConfig: ModConfig): ModConfig {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!z.url({ protocol: /^https$/ }).safeParse(apiUrl).success) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an https URL in a release build, received ${apiUrl}`,
+    );
+  }
+  return modConfig;
+}
+
+/** Mods run when a native project is generated, so other commands need no EXPO_PUBLIC_API_URL. */
+function withApiUrlValidation(releaseConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(withInfoPlist(releaseConfig, validateApiUrl), validateApiUrl);
+}
+
+export default isDevelopmentBuild ? config : withApiUrlValidation(config);
