@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { ButtonFace, type ButtonSize, type ButtonVariant } from './button-face';
 import { usePendingAction } from './use-pending-action';
+import { useThrottle } from './use-throttle';
 
 interface ButtonProps {
   label: string;
@@ -15,6 +16,8 @@ interface ButtonProps {
   isIconOnly?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** After a press, the button ignores presses for this long and keeps its appearance. */
+  throttleMs?: number;
 }
 
 export function Button({
@@ -27,16 +30,24 @@ export function Button({
   isIconOnly = false,
   isDisabled = false,
   isLoading = false,
+  throttleMs = 0,
 }: ButtonProps): ReactElement {
   const { isPending, runAction } = usePendingAction(onPress);
+  const { isThrottled, startThrottle } = useThrottle(throttleMs);
   const isBusy = isPending || isLoading;
+
+  function handlePress(): Promise<void> {
+    startThrottle();
+    return runAction();
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
-      onPress={runAction}
+      disabled={isDisabled || isBusy || isThrottled}
+      onPress={handlePress}
     >
       {({ pressed }) => (
         <ButtonFace

@@ -28,6 +28,8 @@ export function HoldButton({ onConfirm }: HoldButtonProps): ReactElement {
   const styles = useStyles();
   const { device } = useServices();
   const [isHolding, setIsHolding] = useState(false);
+  // Pressable drops onPressOut between taps less than 130 ms apart, so every press restarts the timer.
+  const [pressCount, setPressCount] = useState(0);
 
   function confirmStep(): void {
     setIsHolding(false);
@@ -37,6 +39,7 @@ export function HoldButton({ onConfirm }: HoldButtonProps): ReactElement {
 
   function startHold(): void {
     setIsHolding(true);
+    setPressCount((count) => count + 1);
     device.playHaptic('tap');
   }
 
@@ -45,7 +48,7 @@ export function HoldButton({ onConfirm }: HoldButtonProps): ReactElement {
     if (!isHolding) return;
     const timer = setTimeout(completeHold, HOLD_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isHolding]);
+  }, [isHolding, pressCount]);
 
   // The fill reports progress, so it also runs when the system asks for reduced motion.
   const fillStyle = useAnimatedStyle(() => {

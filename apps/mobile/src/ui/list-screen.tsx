@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useScreenPadding, useScreenStyles } from './screen';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from './tokens';
 
@@ -40,7 +40,12 @@ export function ListScreen<Item>({
   const sideMargin = SCREEN_MARGIN + Math.max(0, width - MAX_CONTENT_WIDTH) / 2;
 
   return (
-    <View style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, so it may also cover the padding that clears it.
+      keyboardVerticalOffset={ITEM_GAP - padding.bottom}
+      style={styles.screen}
+    >
       <View style={[styles.column, styles.header, { paddingTop: padding.top }]}>{header}</View>
       <FlashList
         {...listProps}
@@ -57,13 +62,11 @@ export function ListScreen<Item>({
         }}
       />
       {footer ? (
-        <KeyboardStickyView offset={{ opened: padding.bottom - ITEM_GAP }}>
-          <View style={[styles.column, styles.footer, { paddingBottom: padding.bottom }]}>
-            {footer}
-          </View>
-        </KeyboardStickyView>
+        <View style={[styles.column, styles.footer, { paddingBottom: padding.bottom }]}>
+          {footer}
+        </View>
       ) : null}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -14,6 +14,8 @@ import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, type Spacing } from './tokens';
 
 const MIN_EDGE_PADDING = 16;
 const HERO_SCROLL_THRESHOLD = 72;
+// The space kept visible below the caret, for the field's error text or its button.
+const CARET_CLEARANCE = 80;
 
 interface ScreenPadding {
   top: number;
@@ -64,7 +66,7 @@ export function Screen({
       <KeyboardAwareScrollView
         ref={scrollRef}
         tabIndex={0}
-        bottomOffset={(footer ? footerHeight : 0) + 2 * MIN_EDGE_PADDING}
+        bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         onScroll={
           hero

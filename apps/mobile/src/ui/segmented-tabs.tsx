@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Tab, TabList } from './tabs';
 import { Text } from './text';
 import { createStylesHook } from './theme';
 import { MIN_TOUCH_SIZE, radii } from './tokens';
-import { Touchable } from './touchable';
 
 interface SegmentedTabsProps<Value> {
   tabs: { value: Value; label: string }[];
@@ -18,14 +17,13 @@ export function SegmentedTabs<Value>({
 }: SegmentedTabsProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.track}>
+    <TabList style={styles.track}>
       {tabs.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
-          <Touchable
+          <Tab
             key={label}
-            role="tab"
-            aria-selected={isSelected}
+            isSelected={isSelected}
             label={label}
             onPress={() => onSelect(value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
@@ -37,10 +35,10 @@ export function SegmentedTabs<Value>({
             >
               {label}
             </Text>
-          </Touchable>
+          </Tab>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

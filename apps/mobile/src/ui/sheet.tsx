@@ -1,8 +1,8 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { MotiView } from 'moti';
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
 import { IconButton } from './icon-button';
@@ -18,22 +18,26 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A modal bottom sheet that is open for as long as it is mounted. */
+/** A modal bottom sheet without text fields. It is open while mounted on the focused screen. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, { paddingTop: insets.top + 16 }]}
-      >
+      <View style={[styles.container, { paddingTop: insets.top + 16 }]}>
         <Pressable
           aria-hidden
           accessible={false}
@@ -65,7 +69,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             {children}
           </ScrollView>
         </MotiView>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

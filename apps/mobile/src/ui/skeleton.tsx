@@ -1,9 +1,15 @@
 import { MotiView } from 'moti';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from './theme';
 import { radii } from './tokens';
+
+// A constant, since new prop objects restart a moti loop from its current value.
+const PULSE_ANIMATION = {
+  from: { opacity: 1 },
+  animate: { opacity: 0.55 },
+  transition: { type: 'timing', duration: 700, loop: true },
+} as const;
 
 interface SkeletonProps {
   /** Says what is loading, for screen readers. */
@@ -13,15 +19,12 @@ interface SkeletonProps {
 
 /** A pulsing group of `SkeletonBlock`s in the shape of the content that is loading. */
 export function Skeleton({ label, children }: SkeletonProps): ReactElement {
-  const isMotionReduced = useReducedMotion();
   return (
     <MotiView
       accessible
       role="progressbar"
       aria-label={label}
-      from={{ opacity: 0.55 }}
-      animate={{ opacity: 1 }}
-      transition={{ type: 'timing', duration: 700, loop: !isMotionReduced }}
+      {...PULSE_ANIMATION}
       style={{ gap: 12 }}
     >
       {children}

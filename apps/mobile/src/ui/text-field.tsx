@@ -20,7 +20,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   trailing?: ReactNode;
   /** Uses large, widely spaced digits. */
   isNumeric?: boolean;
-  onBlur?: () => void;
 }
 
 export function TextField({
@@ -30,7 +29,6 @@ export function TextField({
   icon,
   trailing,
   isNumeric = false,
-  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
@@ -56,10 +54,7 @@ export function TextField({
           maxFontSizeMultiplier={2}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
-          onBlur={() => {
-            setIsFocused(false);
-            onBlur?.();
-          }}
+          onBlur={() => setIsFocused(false)}
           style={[
             styles.input,
             isNumeric && styles.numeric,

@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { setTimeout as delay } from 'node:timers/promises';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { HOLD_DURATION_MS } from '../../src/ui/hold-button';
 import { arrangeBuild } from '../support/arrangements';
 import { createSignedInPhone, launchApp, restartApp } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
@@ -44,6 +46,19 @@ describe('acceptance check 7: an adult step', () => {
     expect(await findStep(5)).toBeOnTheScreen();
   });
 
+  it('stays during taps so rapid that Pressable reports no pressOut', async () => {
+    const tapIntervalMs = 100;
+    await openGuide({ currentStep: ADULT_STEP_INDEX });
+    const button = await screen.findByRole('button', { name: 'Grown-up: hold here' });
+
+    for (let elapsedMs = 0; elapsedMs <= HOLD_DURATION_MS; elapsedMs += tapIntervalMs) {
+      fireEvent(button, 'pressIn');
+      await delay(tapIntervalMs);
+    }
+
+    expect(screen.getByLabelText('Step 5 of 6')).toBeOnTheScreen();
+  });
+
   it('advances after a full hold', async () => {
     await openGuide({ currentStep: ADULT_STEP_INDEX });
 
@@ -67,6 +82,15 @@ describe('acceptance check 7: an adult step', () => {
 
     expect(await findStep(5)).toBeOnTheScreen();
   });
+});
+
+it('advances one step on a double tap', async () => {
+  await openGuide();
+
+  await pressButton('Next');
+  fireEvent.press(screen.getByText('Next'));
+
+  expect(screen.getByLabelText('Step 2 of 6')).toBeOnTheScreen();
 });
 
 it('goes back one step', async () => {

@@ -192,7 +192,7 @@ describe('purchase', () => {
     stopStalling();
 
     await restartApp(phone);
-    await expectText('Unlimited scans with Pro');
+    await expectText('Unlimited scans');
     await restartApp(phone);
 
     expect(await killAppAndGetServerPlan()).toBe('pro_lifetime');

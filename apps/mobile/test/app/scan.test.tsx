@@ -7,7 +7,7 @@ import {
   restartApp,
 } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
-import { listButtonLabels, pressButton, scanPhoto } from '../support/user-actions';
+import { leaveAndReturn, listButtonLabels, pressButton, scanPhoto } from '../support/user-actions';
 
 const server = setUpTestServer();
 let phone;
@@ -79,6 +79,22 @@ describe('acceptance check 3: with the camera denied', () => {
 
     expect(screen.getByText(/We need the camera to photograph/)).toBeOnTheScreen();
     expect(phone.device.hasOpenedAppSettings).toBe(true);
+  });
+
+  it('removes the explanation on return from the system settings', async () => {
+    await pressButton('Open settings');
+
+    leaveAndReturn();
+
+    expect(screen.queryByText('The camera is turned off')).toBeNull();
+  });
+
+  it('keeps the explanation on return from the permission dialog', async () => {
+    await screen.findByText('The camera is turned off');
+
+    leaveAndReturn();
+
+    expect(screen.getByText('The camera is turned off')).toBeOnTheScreen();
   });
 
   it('still scans a photo from the library', async () => {

@@ -11,6 +11,7 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `kidsstem://${path}`,
+  getLinkingURL: jest.fn(),
   addEventListener: () => ({ remove: () => undefined }),
 }));
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, configure, render, screen } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { FakeBilling } from '../../../../dev/billing/fake-billing';
 import type { Account } from '../../src/account';
 import { SessionManager } from '../../src/account/session-manager';
@@ -68,8 +70,10 @@ export async function arrangeAccount<Result>(phone, arrange: (account: Account) 
   return result;
 }
 
-/** Renders the app and waits for its first screen. */
-export async function launchApp(phone) {
+/** Renders the app and waits for its first screen. `initialUrl` is the deep link that launched it. */
+export async function launchApp(phone, initialUrl = null) {
+  getLinkingURL.mockReturnValue(initialUrl);
+  Linking.getInitialURL.mockResolvedValue(initialUrl);
   render(<Root services={phone} />);
   await screen.findAllByRole('heading');
 }

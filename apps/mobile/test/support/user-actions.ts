@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AppState, DeviceEventEmitter } from 'react-native';
 import { HOLD_DURATION_MS } from '../../src/ui/hold-button';
 
 /** Waits for the enabled control with `role` and `name`, then presses it. */
@@ -11,8 +12,9 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
-export function openTab(name) {
-  return pressControl('tab', name);
+/** Selects by label, since a tab has the role `button` on iOS. */
+export async function openTab(label) {
+  fireEvent.press(await screen.findByLabelText(label));
 }
 
 /** Presses three times before the app can render again. */
@@ -41,6 +43,21 @@ export async function enterText(label, text) {
 /** Navigates as a deep link does. */
 export function openLink(href) {
   act(() => router.navigate(href));
+}
+
+/** Sends the app to the background and then to the foreground. */
+export function leaveAndReturn() {
+  const { calls, results } = AppState.addEventListener.mock;
+  const listeners = calls
+    .filter((_call, index) => results[index].value.remove.mock.calls.length === 0)
+    .map(([, listener]) => listener);
+  for (const appState of ['background', 'active']) {
+    act(() => listeners.forEach((listener) => listener(appState)));
+  }
+}
+
+export function pressAndroidBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 /** Goes from Home to Confirm with the fake recognizer's result. */

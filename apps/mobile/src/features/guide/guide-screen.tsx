@@ -22,6 +22,9 @@ import { ReadAloudButton } from './read-aloud-button';
 import { formatSpokenStep } from './step-content';
 import { TextStep } from './text-step';
 
+// A second tap on Next within this interval would skip a step that nobody has read.
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 export function GuideScreen(): ReactElement {
   const build = useRouteBuild();
   if (!build || build.activeProject.status === 'abandoned') return <NotFoundScreen />;
@@ -86,7 +89,7 @@ function Guide({ activeProject, project }: Build): ReactElement {
               onPress={() => updateBuild({ currentStep: stepIndex - 1 })}
             />
           )}
-          <Column fill key={stepIndex}>
+          <Column fill>
             {step.adult ? (
               <HoldButton onConfirm={tickStep} />
             ) : (
@@ -94,6 +97,7 @@ function Guide({ activeProject, project }: Build): ReactElement {
                 label={isLastStep ? 'Finish' : 'Next'}
                 icon={Check}
                 size="large"
+                throttleMs={DOUBLE_TAP_INTERVAL_MS}
                 onPress={tickStep}
               />
             )}

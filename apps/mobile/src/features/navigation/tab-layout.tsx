@@ -6,10 +6,10 @@ import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../ui/icon';
+import { Tab, TabList } from '../../ui/tabs';
 import { Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme';
 import { MAX_CONTENT_WIDTH } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
 
 const TABS = [
   { routeName: 'index', label: 'Home', icon: House },
@@ -26,15 +26,14 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   const styles = useStyles();
   const selectedRouteName = state.routes[state.index]?.name;
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom - 8, 4) }]}>
+    <TabList style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 4) }]}>
       {TABS.map(({ routeName, label, icon }) => {
         const isSelected = routeName === selectedRouteName;
         const color = isSelected ? 'primaryText' : 'textSecondary';
         return (
-          <Touchable
+          <Tab
             key={routeName}
-            role="tab"
-            aria-selected={isSelected}
+            isSelected={isSelected}
             label={label}
             onPress={() => navigation.navigate(routeName)}
             style={styles.tab}
@@ -45,10 +44,10 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             <Text variant="tag" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {label}
             </Text>
-          </Touchable>
+          </Tab>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

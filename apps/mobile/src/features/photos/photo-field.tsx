@@ -63,7 +63,7 @@ function PhotoSheet({
   onChange,
   onClose,
 }: PhotoFieldProps & { onClose: () => void }): ReactElement {
-  const { pickPhoto, failure } = usePhotoPicker(kind, changePhoto);
+  const { pickPhoto, failure, clearFailure } = usePhotoPicker(kind, changePhoto);
 
   function changePhoto(newPhotoKey: string | null): void {
     onChange(newPhotoKey);
@@ -73,7 +73,7 @@ function PhotoSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <Text color="textSecondary">{hint}</Text>
-      {failure && <PickerFailureNotice failure={failure} />}
+      {failure && <PickerFailureNotice failure={failure} onDismiss={clearFailure} />}
       <PhotoSourceButtons onSelect={pickPhoto} />
       {photoKey !== null && (
         <TextButton

@@ -1,7 +1,8 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AppState } from 'react-native';
 import type { PhotoSource } from '../../platform/photo-picker';
 import { useServices } from '../../platform/services-context';
 import { Callout, ErrorCallout } from '../../ui/callout';
@@ -24,20 +25,49 @@ const DENIAL_BY_PERMISSION = {
   },
 };
 
-export function PickerFailureNotice({ failure }: { failure: PickerFailure }): ReactElement {
-  if (failure.status === 'denied') return <DenialNotice permission={failure.permission} />;
+interface PickerFailureNoticeProps {
+  failure: PickerFailure;
+  /** Called when the user returns from the system settings, where the permission may have changed. */
+  onDismiss: () => void;
+}
+
+export function PickerFailureNotice({
+  failure,
+  onDismiss,
+}: PickerFailureNoticeProps): ReactElement {
+  if (failure.status === 'denied')
+    return <DenialNotice permission={failure.permission} onDismiss={onDismiss} />;
   if (failure.status === 'not_stored') return <ErrorCallout text={SAVE_FAILED_TEXT} />;
   return <ErrorCallout text="We couldn’t open that photo. Take a new one or choose another." />;
 }
 
-function DenialNotice({ permission }: { permission: PhotoSource }): ReactElement {
+interface DenialNoticeProps extends Pick<PickerFailureNoticeProps, 'onDismiss'> {
+  permission: PhotoSource;
+}
+
+function DenialNotice({ permission, onDismiss }: DenialNoticeProps): ReactElement {
   const { device } = useServices();
+  const [hasOpenedSettings, setHasOpenedSettings] = useState(false);
   const denial = DENIAL_BY_PERMISSION[permission];
   useAnnouncement(denial.title);
+
+  useEffect(() => {
+    if (!hasOpenedSettings) return;
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') onDismiss();
+    });
+    return () => subscription.remove();
+  }, [hasOpenedSettings, onDismiss]);
+
+  function openSettings(): Promise<void> {
+    setHasOpenedSettings(true);
+    return device.openAppSettings();
+  }
+
   return (
     <Column gap={4}>
       <Callout tone="caution" {...denial} />
-      <TextButton label="Open settings" icon={Settings} onPress={() => device.openAppSettings()} />
+      <TextButton label="Open settings" icon={Settings} onPress={openSettings} />
     </Column>
   );
 }

@@ -11,6 +11,7 @@ interface PhotoPickerState {
   pickPhoto: (source: PhotoSource) => Promise<void>;
   /** Why the last `pickPhoto` gave no photo. Cancelling is not a failure. */
   failure: PickerFailure | null;
+  clearFailure: () => void;
 }
 
 /** Picks a photo, copies it to permanent storage and passes its key to `onPhotoStored`. */
@@ -37,5 +38,5 @@ export function usePhotoPicker(
       .then(onPhotoStored, () => setFailure({ status: 'not_stored' }));
   }
 
-  return { pickPhoto, failure };
+  return { pickPhoto, failure, clearFailure: () => setFailure(null) };
 }

@@ -31,11 +31,11 @@ export function ScanCapture({
   onPhotoStored: (imageKey: string) => void;
 }): ReactElement {
   const [draft] = useStoredValue(confirmDraftValue);
-  const { pickPhoto, failure } = usePhotoPicker('scan', onPhotoStored);
+  const { pickPhoto, failure, clearFailure } = usePhotoPicker('scan', onPhotoStored);
 
   return (
     <Screen gap={12} header={<ScanHeader />} footer={<PhotoSourceButtons onSelect={pickPhoto} />}>
-      {failure && <PickerFailureNotice failure={failure} />}
+      {failure && <PickerFailureNotice failure={failure} onDismiss={clearFailure} />}
       <Heading variant="title">Lay out your stuff</Heading>
       {isAwaitingConfirmation(draft) && (
         <Callout

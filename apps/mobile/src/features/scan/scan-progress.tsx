@@ -1,5 +1,5 @@
 import { MotiView } from 'moti';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../ui/button';
@@ -45,7 +45,8 @@ export function ScanProgress({ imageKey, isUploading, onCancel }: ScanProgressPr
   );
 }
 
-function ScanLine(): ReactElement {
+// Each render restarts a moti loop from its current position, which would shorten the sweep.
+const ScanLine = memo(function ScanLine(): ReactElement {
   const styles = useStyles();
   const [height, setHeight] = useState(0);
   return (
@@ -63,7 +64,7 @@ function ScanLine(): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   overlay: { position: 'absolute', inset: 0 },
