@@ -9,8 +9,6 @@ export const viewpoints = {
   top: [0, 1, 0.12],
   low: [0.45, 0.28, 1],
   front: [0, 0.2, 1],
-  side: [1, 0.45, 0.4],
-  back: [-0.62, 0.62, -1],
 } as const satisfies Record<string, Point>;
 
 export interface IllustrationScene {

@@ -32,7 +32,7 @@ export function createMesh(geometry: BufferGeometry, surface: Surface): Mesh {
 }
 
 /** Creates a mesh that is shaded smoothly except across edges sharper than `CREASE_ANGLE`. */
-export function createCreasedMesh(geometry: BufferGeometry, surface: Surface): Mesh {
+function createCreasedMesh(geometry: BufferGeometry, surface: Surface): Mesh {
   return createMesh(toCreasedNormals(geometry, CREASE_ANGLE), surface);
 }
 

@@ -22,8 +22,8 @@ import {
   translateObject,
 } from './solids';
 
-export const AA_CELL = { length: 5, radius: 0.7 } as const;
-export const AAA_CELL = { length: 4.4, radius: 0.52 } as const;
+const AA_CELL = { length: 5, radius: 0.7 } as const;
+const AAA_CELL = { length: 4.4, radius: 0.52 } as const;
 export const BATTERY_HOLDER = {
   length: 5.9,
   width: 3.3,

@@ -13,60 +13,33 @@ import type { ColorOptions } from './finishes';
 import { mirrorOutline } from './outlines';
 import { createSleeve, createUprightExtrusion, mirrorObject, translateObject } from './solids';
 
-export const PAPER_CLIP = {
-  length: 3.3,
-  width: 0.9,
-  wireRadius: 0.055,
-  straightLength: 10,
-} as const;
-export const CLOTHESPIN = { length: 7.4, width: 1, height: 1.4 } as const;
+export const PAPER_CLIP = { length: 3.3, wireRadius: 0.055 } as const;
+export const CLOTHESPIN = { width: 1, height: 1.4 } as const;
 
-const PAPER_CLIP_PATHS = {
-  closed: [
-    [-0.7, 0.27],
-    [0.1, 0.27],
-    ...createArcPoints(0.29, 90, -90, [0.75, -0.02]),
-    [-0.3, -0.31],
-    ...createArcPoints(0.38, 270, 90, [-1.27, 0.07]),
-    [0, 0.45],
-    ...createArcPoints(0.46, 90, -90, [1.19, -0.01]),
-    [0.2, -0.47],
-    [-0.9, -0.47],
-  ],
-  hook: [
-    [-1.2, 0.8],
-    ...createArcPoints(0.4, 90, 270, [-2.4, 0.4]),
-    [0, 0],
-    ...createArcPoints(0.4, 90, -90, [2.4, -0.4]),
-    [1.4, -0.8],
-  ],
-  straight: [
-    [-5, 0],
-    [-2, 0.06],
-    [0, -0.04],
-    [2.5, 0.05],
-    [5, 0],
-  ],
-} satisfies Record<string, Point2[]>;
+const PAPER_CLIP_PATH: Point2[] = [
+  [-0.7, 0.27],
+  [0.1, 0.27],
+  ...createArcPoints(0.29, 90, -90, [0.75, -0.02]),
+  [-0.3, -0.31],
+  ...createArcPoints(0.38, 270, 90, [-1.27, 0.07]),
+  [0, 0.45],
+  ...createArcPoints(0.46, 90, -90, [1.19, -0.01]),
+  [0.2, -0.47],
+  [-0.9, -0.47],
+];
 
-/** Flat along X. `closed` is 3.3 by 0.9, `hook` is an S of length 5.6, `straight` has length 10. */
-export function createPaperClip({
-  shape = 'closed',
-  color = palette.gray,
-}: ColorOptions & { shape?: keyof typeof PAPER_CLIP_PATHS } = {}): Object3D {
+/** Flat along X: 3.3 by 0.9. */
+export function createPaperClip({ color = palette.gray }: ColorOptions = {}): Object3D {
   const { wireRadius } = PAPER_CLIP;
   return createTube(
-    PAPER_CLIP_PATHS[shape].map(([x, z]) => [x, wireRadius, z]),
+    PAPER_CLIP_PATH.map(([x, z]) => [x, wireRadius, z]),
     wireRadius,
     createMetal(color),
   );
 }
 
 /** Along X with its jaws at +X, one above the other: 7.4 by 1 (Z) by 1.4 high. */
-export function createClothespin({
-  color = palette.wood,
-  isOpen = false,
-}: ColorOptions & { isOpen?: boolean } = {}): Object3D {
+export function createClothespin({ color = palette.wood }: ColorOptions = {}): Object3D {
   const { width, height } = CLOTHESPIN;
   const outline: Point2[] = [
     [-3.7, 0.7],
@@ -93,7 +66,8 @@ export function createClothespin({
   );
   return translateObject(
     createGroup(
-      placeObject(createGroup(createHalf(), springArm), { rotation: [0, 0, isOpen ? 14 : 0] }),
+      createHalf(),
+      springArm,
       placeObject(createHalf(), { rotation: [180, 0, 0] }),
       placeObject(createSleeve(0.15, 0.3, [-0.6, 0.6], metal), { rotation: [90, 0, 0] }),
     ),

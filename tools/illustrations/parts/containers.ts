@@ -7,7 +7,6 @@ import {
   createGroup,
   createLathe,
   createRoundWaterVolume,
-  invertObject,
   mixColors,
   palette,
 } from '../kit';
@@ -27,7 +26,7 @@ export const CUP = { bottomRadius: 2.6, topRadius: 3.8, height: 9 } as const;
 export const CAN = { radius: 3.3, height: 12 } as const;
 export const JAR = { radius: 3.8, mouthRadius: 3.2, height: 11 } as const;
 export const JAR_LID = { radius: 3.5, height: 1.1 } as const;
-export const TUB = { length: 15, width: 10, height: 6 } as const;
+const TUB = { length: 15, width: 10, height: 6 } as const;
 
 export interface FillOptions {
   /** Height of the water surface. */
@@ -60,11 +59,8 @@ export function createPaperCup({
 }
 
 /** Clear and ribbed, mouth up, the size of the paper cup. A `color` makes it opaque. */
-export function createPlasticCup({
-  color,
-  waterLevel = 0,
-}: ColorOptions & FillOptions = {}): Object3D {
-  const cup = createGroup(
+export function createPlasticCup({ color }: ColorOptions = {}): Object3D {
+  return createGroup(
     createLathe(
       [[0, 0.02], ...createCupWall(0.02, CUP.height)],
       color ? createGloss(color) : createClearPlastic(),
@@ -74,9 +70,6 @@ export function createPlasticCup({
     ),
     createTorus(CUP.topRadius, 0.15, CUP.height - 0.1, color ? palette.white : palette.sky),
   );
-  if (waterLevel > 0)
-    cup.add(createRoundWaterVolume([[0, 0.1], ...createCupWall(0.1, waterLevel, -0.08)]));
-  return cup;
 }
 
 /** An upright drink can with a ring pull: radius 3.3, height 12. */
@@ -130,14 +123,11 @@ export function createCan({ color = palette.orange }: ColorOptions = {}): Object
   );
 }
 
-/** A metal lid: radius 3.5, height 1.1. Closed side up, unless `isOpenSideUp`. */
-export function createJarLid({
-  color = palette.brass,
-  isOpenSideUp = false,
-}: ColorOptions & { isOpenSideUp?: boolean } = {}): Object3D {
+/** A metal lid: radius 3.5, height 1.1. Closed side up. */
+export function createJarLid({ color = palette.brass }: ColorOptions = {}): Object3D {
   const { radius, height } = JAR_LID;
   const metal = createMetal(color);
-  const lid = createGroup(
+  return createGroup(
     createLathe(
       [
         [radius - 0.08, 0],
@@ -154,14 +144,10 @@ export function createJarLid({
     createTorus(radius - 0.1, 0.12, 0.12, metal),
     createCylinder(radius - 0.2, 0.05, [0, height - 0.25, 0], palette.white),
   );
-  return isOpenSideUp ? invertObject(lid, height) : lid;
 }
 
 /** An upright glass jar: radius 3.8, mouth radius 3.2, height 11. `waterLevel` goes up to 8.5. */
-export function createJar({
-  hasLid = false,
-  waterLevel = 0,
-}: FillOptions & { hasLid?: boolean } = {}): Object3D {
+export function createJar({ waterLevel = 0 }: FillOptions = {}): Object3D {
   const { radius, mouthRadius, height } = JAR;
   const glassColor = mixColors(palette.clearPlastic, palette.teal, 0.25);
   const jar = createGroup(
@@ -182,7 +168,6 @@ export function createJar({
       createTorus(mouthRadius, 0.14, ringHeight, createGloss(glassColor)),
     ),
   );
-  if (hasLid) jar.add(translateObject(createJarLid(), [0, height - 0.8, 0]));
   if (waterLevel > 0)
     jar.add(
       createRoundWaterVolume([

@@ -29,13 +29,10 @@ import {
 } from './solids';
 
 export const THREAD_SPOOL = { radius: 1.6, coreRadius: 1.2, holeRadius: 0.35, height: 4 } as const;
-export const BEAD = { radius: 0.5, holeRadius: 0.2, height: 0.7 } as const;
+const BEAD = { radius: 0.5, holeRadius: 0.2, height: 0.7 } as const;
 
 /** An upright spool: flange radius 1.6, hole radius 0.35, height 4. `color` is the thread's. */
-export function createThreadSpool({
-  color = palette.red,
-  hasThread = true,
-}: ColorOptions & { hasThread?: boolean } = {}): Object3D {
+export function createThreadSpool({ color = palette.red }: ColorOptions = {}): Object3D {
   const { radius, coreRadius, holeRadius, height } = THREAD_SPOOL;
   const spool = createGroup(
     createLathe(
@@ -57,7 +54,7 @@ export function createThreadSpool({
     coreRadius + 0.08 + (index % 2) * 0.06,
     y,
   ]);
-  return hasThread ? spool.add(createLathe(thread, color)) : spool;
+  return spool.add(createLathe(thread, color));
 }
 
 /** A barrel bead with its hole on the Y axis: radius 0.5, height 0.7. */

@@ -23,8 +23,8 @@ import {
   translateObject,
 } from './solids';
 
-export const SCISSORS = { length: 16, bladeLength: 8.5 } as const;
-export const TAPE_ROLL = { radius: 4.2, innerRadius: 2.8, height: 2 } as const;
+const SCISSORS_BLADE_LENGTH = 8.5;
+const TAPE_ROLL = { radius: 4.2, innerRadius: 2.8, height: 2 } as const;
 export const RULER = { length: 30, width: 3, thickness: 0.25 } as const;
 export const BOOK = { length: 20, width: 14, thickness: 3 } as const;
 
@@ -37,7 +37,7 @@ export function createScissors({
     [-2.2, 0],
     [-2.2, 0.9],
     [0, 0.55],
-    [SCISSORS.bladeLength, 0.1],
+    [SCISSORS_BLADE_LENGTH, 0.1],
     ...smoothOutline([
       [8.3, -0.3],
       [5, -0.9],

@@ -24,8 +24,8 @@ import {
 
 export const COIN = { radius: 1.2, thickness: 0.2 } as const;
 export const CD = { radius: 6, holeRadius: 0.75, thickness: 0.12 } as const;
-export const WASHER = { radius: 1, holeRadius: 0.42, thickness: 0.16 } as const;
-export const BUTTON = { radius: 1, thickness: 0.3 } as const;
+const WASHER = { radius: 1, holeRadius: 0.42, thickness: 0.16 } as const;
+const BUTTON = { radius: 1, thickness: 0.3 } as const;
 
 /** Flat, with an embossed star: radius 1.2, 0.2 thick. */
 export function createCoin({ color = palette.brass }: ColorOptions = {}): Object3D {

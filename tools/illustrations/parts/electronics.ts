@@ -7,7 +7,6 @@ import {
   createGroup,
   createHelixPoints,
   createLathe,
-  createLightBeam,
   createRange,
   createRod,
   createSurface,
@@ -36,12 +35,8 @@ export const MOTOR = {
   positiveTerminal: [-1.65, 1.4, 0.5],
   negativeTerminal: [-1.65, 1.4, -0.5],
 } as const;
-export const LED = {
-  height: 3.4,
-  positiveTerminal: [0.15, 0, 0],
-  negativeTerminal: [-0.15, 0.4, 0],
-} as const;
-export const BULB = { height: 2.8, baseRadius: 0.45, baseHeight: 1.2 } as const;
+const LED = { positiveTerminal: [0.15, 0, 0], negativeTerminal: [-0.15, 0.4, 0] } as const;
+const BULB = { baseRadius: 0.45, baseHeight: 1.2 } as const;
 export const FLASHLIGHT = { length: 14, bodyRadius: 1.5, headRadius: 2.3 } as const;
 
 /** A hobby motor along X with its shaft at +X: body length 2.6, radius 1, axis at y = 1. */
@@ -71,13 +66,9 @@ export function createMotor({ color = palette.red }: ColorOptions = {}): Object3
 /** Upright on its long, positive leg (at +X): height is `legLength` (2.5) plus 0.9. */
 export function createLed({
   color = palette.red,
-  isLit = false,
   legLength = 2.5,
-}: ColorOptions & { isLit?: boolean; legLength?: number } = {}): Object3D {
-  const surface = createSurface(color, 'glossy', {
-    emissive: color,
-    emissiveIntensity: isLit ? 0.7 : 0.1,
-  });
+}: ColorOptions & { legLength?: number } = {}): Object3D {
+  const surface = createSurface(color, 'glossy', { emissive: color, emissiveIntensity: 0.1 });
   const lens = createGroup(
     createLathe(
       [[0, 0], [0.36, 0], [0.36, 0.12], [0.3, 0.12], ...createArcPoints(0.3, 0, 90, [0, 0.6])],
@@ -85,7 +76,6 @@ export function createLed({
       24,
     ),
   );
-  if (isLit) lens.add(translateObject(createGlowRays(0.7), [0, 0.55, 0]));
   return createGroup(
     translateObject(lens, [0, legLength, 0]),
     ...[LED.positiveTerminal, LED.negativeTerminal].map((terminal) =>
@@ -149,10 +139,7 @@ export function createBulb({ isLit = false } = {}): Object3D {
 }
 
 /** Along X with its lens at +X: length 14, body radius 1.5, head radius 2.3, axis at y = 2.3. */
-export function createFlashlight({
-  color = palette.blue,
-  beamLength = 0,
-}: ColorOptions & { beamLength?: number } = {}): Object3D {
+export function createFlashlight({ color = palette.blue }: ColorOptions = {}): Object3D {
   const { length, bodyRadius, headRadius } = FLASHLIGHT;
   const glow = { emissive: palette.yellow, emissiveIntensity: 0.6 };
   const flashlight = createGroup(
@@ -170,15 +157,6 @@ export function createFlashlight({
     ),
     createBlock([0.8, 1.8, 1.1], [-bodyRadius, 6.4, 0], palette.yellow, 0.3),
   );
-  if (beamLength > 0)
-    flashlight.add(
-      createLightBeam(
-        [0, length, 0],
-        [0, length + beamLength, 0],
-        headRadius - 0.35,
-        headRadius + beamLength * 0.2,
-      ),
-    );
   return layAlongX(flashlight, length, headRadius);
 }
 

@@ -27,8 +27,8 @@ import {
   translateObject,
 } from './solids';
 
-export const SPONGE = { length: 9, width: 6, height: 3 } as const;
-export const COAT_HANGER = { width: 40, shoulderHeight: 13, height: 22 } as const;
+const SPONGE = { length: 9, width: 6, height: 3 } as const;
+const COAT_HANGER = { width: 40, shoulderHeight: 13, height: 22 } as const;
 
 /** A kitchen sponge with its scourer up: 9 (X) by 6 (Z) by 3 high. */
 export function createSponge({

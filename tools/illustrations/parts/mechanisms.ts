@@ -29,11 +29,11 @@ import {
   repeatAroundY,
 } from './solids';
 
-export const GEAR = { pitchRadiusPerTooth: 0.16, toothHeight: 0.56, thickness: 0.5 } as const;
+const GEAR = { pitchRadiusPerTooth: 0.16, toothHeight: 0.56, thickness: 0.5 } as const;
 export const AXLE = { length: 8, radius: 0.13 } as const;
 export const MAGNET = { length: 7, width: 2, height: 1.2 } as const;
 export const PULLEY = { radius: 2, grooveRadius: 1.6, thickness: 1 } as const;
-export const PROPELLER = { radius: 4, hubHeight: 0.9 } as const;
+const PROPELLER = { radius: 4, hubHeight: 0.9 } as const;
 
 /** Flat, 0.5 thick. Two gears mesh when their centers are 0.16 times their total teeth apart. */
 export function createGear({

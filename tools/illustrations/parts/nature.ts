@@ -22,12 +22,8 @@ export function createPebble({ length = 3.6, color = palette.gray }: LengthOptio
   });
 }
 
-/** A stick along X, forked unless `hasBranches` is false: `length` 15, axis near y = 0.45. */
-export function createTwig({
-  length = 15,
-  color = palette.brown,
-  hasBranches = true,
-}: LengthOptions & { hasBranches?: boolean } = {}): Object3D {
+/** A forked stick along X: `length` 15, axis near y = 0.45. */
+export function createTwig({ length = 15, color = palette.brown }: LengthOptions = {}): Object3D {
   const twig = createTube(
     createRange(-length / 2, length / 2, 6).map((x, index) => [
       x,
@@ -37,7 +33,6 @@ export function createTwig({
     0.45,
     color,
   );
-  if (!hasBranches) return twig;
   return twig.add(
     createTube(
       [

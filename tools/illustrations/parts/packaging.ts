@@ -28,7 +28,7 @@ import {
 } from './solids';
 
 export const CARDBOARD_TUBE = { length: 10, radius: 2.2 } as const;
-export const EGG_CARTON = { length: 15, width: 10, height: 3.5, cellSpacing: 4.8 } as const;
+const EGG_CARTON = { length: 15, width: 10, height: 3.5, cellSpacing: 4.8 } as const;
 export const DRINK_CARTON = { width: 7, bodyHeight: 14, height: 18 } as const;
 
 const PULP_COLOR = '#CDBBA0';
@@ -50,7 +50,7 @@ export function createCardboardTube({
 }
 
 /** One cup of an egg carton, mouth up: rim radius 2.2, height 3.5. */
-export function createEggCup({ color = PULP_COLOR }: ColorOptions = {}): Object3D {
+function createEggCup({ color = PULP_COLOR }: ColorOptions = {}): Object3D {
   return createLathe(
     [
       [0, 0.02],

@@ -8,7 +8,7 @@ import {
   palette,
   placeObject,
 } from '../kit';
-import type { Point, Point2 } from '../kit';
+import type { Point } from '../kit';
 import { createGloss } from './finishes';
 import type { ColorOptions } from './finishes';
 import { createPolarOutline, smoothOutline } from './outlines';
@@ -46,19 +46,11 @@ export function createBalloon({
 }
 
 /** Flat on the ground, with its mouth at x = 0 and its body toward +X: length 9, width 4.4. */
-export function createDeflatedBalloon({
-  color = palette.red,
-  isNeckCut = false,
-}: ColorOptions & { isNeckCut?: boolean } = {}): Object3D {
+export function createDeflatedBalloon({ color = palette.red }: ColorOptions = {}): Object3D {
   const { neckRadius, deflatedLength } = BALLOON;
-  const neck: Point2[] = isNeckCut
-    ? []
-    : [
-        [neckRadius, 0],
-        [0.6, 2.2],
-      ];
   const profile = smoothOutline([
-    ...neck,
+    [neckRadius, 0],
+    [0.6, 2.2],
     [1.1, 3.6],
     [2.05, 5.4],
     [2.15, 7],
@@ -67,19 +59,16 @@ export function createDeflatedBalloon({
   ]);
   const balloon = createGroup(
     placeObject(createLathe(profile, createGloss(color)), { scale: [0.22, 1, 1] }),
+    createLathe(
+      [
+        [neckRadius, 0],
+        [0.44, 2],
+        [0.2, 4],
+      ],
+      color,
+    ),
+    createTorus(neckRadius, 0.14, 0, color),
   );
-  if (!isNeckCut)
-    balloon.add(
-      createLathe(
-        [
-          [neckRadius, 0],
-          [0.44, 2],
-          [0.2, 4],
-        ],
-        color,
-      ),
-      createTorus(neckRadius, 0.14, 0, color),
-    );
   return layAlongX(balloon, 0, neckRadius);
 }
 

@@ -7,8 +7,8 @@ import { createCylinder, createSleeve, createUprightExtrusion, layAlongX } from 
 export const PENCIL = { length: 18, radius: 0.4 } as const;
 export const PEN = { length: 14, radius: 0.5 } as const;
 export const MARKER = { length: 13, radius: 0.7 } as const;
-export const CRAYON = { length: 9, radius: 0.45 } as const;
-export const ERASER = { length: 5, width: 2, height: 1 } as const;
+const CRAYON = { length: 9, radius: 0.45 } as const;
+const ERASER = { length: 5, width: 2, height: 1 } as const;
 
 /** Along X with its point at +X: length 18, axis at y = 0.4. */
 export function createPencil({

@@ -8,7 +8,7 @@ import { createCylinder, createParametricMesh, layAlongX } from './solids';
 export const STRAW = { length: 20, radius: 0.35 } as const;
 export const SKEWER = { length: 25, radius: 0.15 } as const;
 export const TOOTHPICK = { length: 6.5, radius: 0.11 } as const;
-export const DOWEL = { length: 30, radius: 0.4 } as const;
+const DOWEL = { length: 30, radius: 0.4 } as const;
 export const CHOPSTICK = { length: 22, radius: 0.32 } as const;
 export const CRAFT_STICK = { length: 11.4, width: 1, thickness: 0.2 } as const;
 

@@ -38,8 +38,8 @@ import {
 
 export const TOY_WHEEL = { radius: 1.8, width: 1.2 } as const;
 export const TOY_CAR = { length: 7.4, width: 3.6, height: 3.2 } as const;
-export const MARBLE = { radius: 0.8 } as const;
-export const PING_PONG_BALL = { radius: 2 } as const;
+const MARBLE = { radius: 0.8 } as const;
+const PING_PONG_BALL = { radius: 2 } as const;
 export const BUILDING_BRICK = { studSpacing: 0.8, height: 0.96 } as const;
 export const FOAM_DART = { length: 7.2, radius: 0.65 } as const;
 

@@ -9,7 +9,6 @@ import { SOURCE_DIRECTORY } from './targets';
 const PAGE_ORIGIN = 'http://illustrations.localhost';
 const PAGE_HTML =
   '<link rel="icon" href="data:,"><script type="module" src="/browser/main.js"></script>';
-const FONT_SPECIFIER = '@expo-google-fonts/fredoka/600SemiBold/Fredoka_600SemiBold.ttf';
 
 /** Makes all bundles import one instance of three.js. */
 const sharedThreePlugin: Plugin = {
@@ -18,10 +17,6 @@ const sharedThreePlugin: Plugin = {
     pluginBuild.onResolve({ filter: /^three$/ }, () => ({ path: '/three.js', external: true }));
   },
 };
-
-function resolvePackageFile(specifier: string): string {
-  return fileURLToPath(import.meta.resolve(specifier));
-}
 
 async function serveBundle(page: Page, url: string, entryPath: string): Promise<void> {
   const { outputFiles } = await build({
@@ -51,9 +46,13 @@ export async function openRenderPage(browser: Browser): Promise<Page> {
     route.fulfill({ contentType: 'text/html', body: PAGE_HTML }),
   );
   await page.route(`${PAGE_ORIGIN}/label-font.ttf`, (route) =>
-    route.fulfill({ path: resolvePackageFile(FONT_SPECIFIER) }),
+    route.fulfill({
+      path: fileURLToPath(
+        import.meta.resolve('@expo-google-fonts/fredoka/600SemiBold/Fredoka_600SemiBold.ttf'),
+      ),
+    }),
   );
-  await serveBundle(page, `${PAGE_ORIGIN}/three.js`, resolvePackageFile('three'));
+  await serveBundle(page, `${PAGE_ORIGIN}/three.js`, fileURLToPath(import.meta.resolve('three')));
   await serveModule(page, 'browser/main');
   await page.goto(PAGE_ORIGIN);
   return page;
