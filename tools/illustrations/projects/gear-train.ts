@@ -5,13 +5,11 @@ import {
   createCurvedArrow,
   createCutLine,
   createDimension,
-  createDot,
   createDrop,
   createGroup,
   createHand,
   createLabel,
   createLine,
-  createPenLine,
   createRange,
   createRectangularSheet,
   createRotationArrow,
@@ -24,6 +22,7 @@ import {
 import type { Illustration, IllustrationScene, Point } from '../kit';
 import { createGlueBottle, createPushPin, mirrorObject, translateObject } from '../parts';
 import {
+  createClampingBand,
   createCore,
   createPaperBand,
   createPeeledStrip,
@@ -32,12 +31,13 @@ import {
   FOLLOWER,
   GEARS,
   IDLER,
-  STRIP_WIDTH,
 } from './shared/corrugated-gears';
 import type { GearLayout } from './shared/corrugated-gears';
 
 const BOARD = { length: 20, width: 12, height: 1.2 };
 const CARDBOARD = { stock: 'cardboard' } as const;
+/** Scales the X position of each unmounted gear, so that the gears do not touch. */
+const ROW_SPACING = 1.3;
 const VIEWPOINT: Point = [0.15, 1.35, 1];
 
 function createBoard(): Object3D {
@@ -67,25 +67,10 @@ function createPinnedGear(gear: GearLayout): Object3D {
   );
 }
 
-/** Creates a dot on the front tooth of `gear` and a line on the board next to it. */
-function createIndexMarks({ x, radius }: GearLayout): Object3D {
-  return createGroup(
-    createDot([x, BOARD.height + STRIP_WIDTH + 0.02, radius + 0.28], { radius: 0.24 }),
-    createPenLine([
-      [x, BOARD.height + STRIP_WIDTH, radius + 0.5],
-      [x, BOARD.height, radius + 0.5],
-    ]),
-    createPenLine([
-      [x, BOARD.height, radius + 0.9],
-      [x, BOARD.height, radius + 2.1],
-    ]),
-  );
-}
-
 /** Spaces the unmounted gears along X, with the objects from `createObjects` at each one. */
 function createGearRow(createObjects: (gear: GearLayout) => Object3D[]): Object3D[] {
   return GEARS.map((gear) =>
-    translateObject(createGroup(...createObjects(gear)), [gear.x * 1.3, 0, 0]),
+    translateObject(createGroup(...createObjects(gear)), [gear.x * ROW_SPACING, 0, 0]),
   );
 }
 
@@ -188,6 +173,19 @@ export const steps: Illustration[] = [
         createPaperBand(gear),
         markNew(createTeeth(gear)),
       ]),
+      createLabel([DRIVER.x * ROW_SPACING + 0.4, 0.5, DRIVER.radius + 0.15], 'Ends meet', [0, 130]),
+      createBadge([4, 2, -4], 'scissors'),
+    ],
+    viewpoint: VIEWPOINT,
+  }),
+  () => ({
+    objects: [
+      ...createGearRow((gear) => [
+        createCore(gear),
+        createPaperBand(gear),
+        createTeeth(gear),
+        markNew(createClampingBand(gear)),
+      ]),
       placeObject(createGlueBottle(), { position: [5, 0, -5], scale: 0.6 }),
       createBadge([-1, 2, -7], 'clock'),
     ],
@@ -205,15 +203,6 @@ export const steps: Illustration[] = [
   () =>
     createBoardScene(
       ...GEARS.map(createPinnedGear),
-      ...[DRIVER, FOLLOWER].flatMap((gear) => [
-        createIndexMarks(gear),
-        createLabel([gear.x + 0.3, BOARD.height, gear.radius + 1.5], 'Mark', [150, 50]),
-      ]),
-    ),
-  () =>
-    createBoardScene(
-      ...GEARS.map(createPinnedGear),
-      ...[DRIVER, FOLLOWER].map(createIndexMarks),
       ...createTurnArrows(),
       createHand([DRIVER.x - 2.2, BOARD.height + 0.4, 0.3], {
         pose: 'point',

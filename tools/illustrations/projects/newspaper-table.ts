@@ -166,11 +166,11 @@ export const steps: Illustration[] = [
       ),
       createCurvedArrow([1, 2.5, 3], [-11, 1, 3], [0, 3, 0]),
       markNew(
-        ...createRange(7, 31, 12).map((x) =>
+        ...createRange(7, 31, 11).map((x) =>
           createPaperTube([x, TUBE.radius, -12.5], [x, TUBE.radius, 12.5]),
         ),
       ),
-      createLabel([19, 0, 18], '12 tubes'),
+      createLabel([4, 0, 19], 'Make 12'),
     ],
     viewpoint: [0.1, 1.3, 1],
   }),

@@ -45,8 +45,12 @@ const RIDGE_HEIGHT = DECK_HEIGHT + 4.2;
 // The sail hides the mast from the front, so the car is seen from behind.
 const REAR_VIEWPOINT: Point = [-0.8, 0.45, 1];
 
+function createMastHole(height: number): Object3D {
+  return createDot([0, height, 0], { radius: 0.4 });
+}
+
 function createBase(): Object3D {
-  return createRectangularSheet(20, 8, CARDBOARD);
+  return createGroup(createRectangularSheet(20, 8, CARDBOARD), createMastHole(0.4));
 }
 
 function createBearings(): Object3D[] {
@@ -135,6 +139,9 @@ export const steps: Illustration[] = [
       createLabeledPiece(20, 8, [-12, 0, -6]),
       createLabeledPiece(10, 4, [-12, 0, 8]),
       createLabeledPiece(25, 20, [14, 0, 0]),
+      ...[-6, 8].map((z) => translateObject(createMastHole(0.4), [-12, 0, z])),
+      createLabel([-12.4, 0.4, -6.6], 'Hole', [-90, -140]),
+      createLabel([-12.7, 0.4, 8], 'Hole', [-190, 0]),
       createBadge([0, 0, -14], 'scissors'),
     ],
     viewpoint: viewpoints.top,
@@ -171,7 +178,8 @@ export const steps: Illustration[] = [
   }),
   () => ({
     ...createCarScene(
-      markNew(createMastSupport()),
+      markNew(createGroup(createMastSupport(), createMastHole(RIDGE_HEIGHT))),
+      createMastHole(DECK_HEIGHT),
       createDimension([-3, DECK_HEIGHT, 3], [3, DECK_HEIGHT, 3], '6 cm', {
         labelOffsetPx: [20, 130],
       }),

@@ -143,7 +143,20 @@ export const steps: Illustration[] = [
       createJaws(OPEN_ANGLE),
       createClampedBulb(OPEN_ANGLE),
       markNew(createSideWire(OPEN_ANGLE)),
-      createLabel([-1.1, 2.4, 0], 'Bare tip', [260, -70]),
+      createArrow([
+        [0.2, 2.8, 0],
+        [1.8, 2.8, -0.9],
+      ]),
+      translateObject(
+        createGroup(
+          createJaws(OPEN_ANGLE),
+          createClampedBulb(OPEN_ANGLE),
+          createSideWire(OPEN_ANGLE),
+          markNew(createCollarTape(OPEN_ANGLE)),
+          createLabel([-1.1, 2.4, 0], 'Bare tip', [170, -70]),
+        ),
+        [6.6, 0, -3.6],
+      ),
     ],
     viewpoint: CLAMP_VIEWPOINT,
   }),

@@ -275,7 +275,10 @@ export const steps: Illustration[] = [
     ]),
   () =>
     createRunningScene(
-      createRotationArrow([0, AXLE_HEIGHT, -2.5], 'z', 6.8, { startAngle: 5, endAngle: 85 }),
+      createRotationArrow([0, AXLE_HEIGHT, -2.5], 'z', 6.8, { startAngle: -5, endAngle: 55 }),
+      createDimension([0, AXLE_HEIGHT, 0], [0, AXLE_HEIGHT + 10, 0], '10 cm', {
+        labelOffsetPx: [190, -150],
+      }),
       createArrow([
         [25, 0.2, 9],
         [18, 0.2, 9],

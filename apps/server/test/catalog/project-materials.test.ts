@@ -7,6 +7,7 @@ const AMBIGUOUS_MATERIAL_IDS = new Set([
   ...toolIdSchema.options,
   'axle',
   'cardboard-sheet',
+  'gear',
   'paper',
   'propeller',
   'pulley',

@@ -30,7 +30,7 @@ export interface GearLayout {
   color: string;
 }
 
-export const STRIP_WIDTH = 1;
+const STRIP_WIDTH = 1;
 const TOOTH_HEIGHT = 0.36;
 const BACKING_THICKNESS = 0.12;
 export const DRIVER: GearLayout = {
@@ -63,6 +63,11 @@ export function createCore(gear: GearLayout): Object3D {
 
 export function createPaperBand({ radius }: GearLayout): Object3D {
   return createSleeve(radius, radius + 0.07, [0, STRIP_WIDTH + 0.02], palette.paper);
+}
+
+/** Creates the paper band that holds the teeth while the glue dries. */
+export function createClampingBand(gear: GearLayout): Object3D {
+  return createPaperBand({ ...gear, radius: gear.radius + BACKING_THICKNESS + TOOTH_HEIGHT });
 }
 
 export function createTeeth({ radius, toothCount, phase }: GearLayout): Object3D {
