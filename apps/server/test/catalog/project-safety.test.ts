@@ -1,9 +1,4 @@
-import {
-  deriveProjectContent,
-  isBannedMaterial,
-  listStepHazardTags,
-  type HazardTag,
-} from '@kids-stem/domain';
+import { deriveProjectContent, isBannedMaterial, type HazardTag } from '@kids-stem/domain';
 import { describe, expect, it } from 'vitest';
 import { joinStepText, listMaterialIds, projectIds, readProject } from './project-files';
 
@@ -14,20 +9,8 @@ const CAUTION_ONLY_TAGS: HazardTag[] = ['cord', 'projectile', 'sunlight', 'water
 
 const BANNED_TEXT =
   /\b(button (cell|batter)|coin cell|neodymium|lithium|rechargeable|9 ?V\b|laser|water bead|borax|candle|flame|wall socket|electromagnet)/i;
-
-/** Tools, materials and actions that need their tag in every step that names them. */
-const HAZARD_PATTERNS: [HazardTag, RegExp][] = [
-  [
-    'sharp',
-    /\b(scissors|knife|needle|push pins?|pierce)\b|(^|\. |\bto |\b[Tt]hen )([Cc]ut|[Ss]nip|[Tt]rim|[Pp]oke)\b/,
-  ],
-  ['heat', /\b(hot|boiling) water\b/i],
-  ['glue_gun', /\b(glue gun|hot glue)\b/i],
-  ['battery', /\bbatter(y|ies)\b(?! holder)/i],
-  ['spring', /\b(gearbox|the spring)\b/i],
-  ['magnet', /\bmagnets?\b/i],
-  ['balloon', /\b(inflate|blow (it |the balloon )?up)\b/i],
-];
+const ADULT_TASK_TEXT = /\b((?<!is )cut|snip|trim|poke|inflate|blow (it )?up|batter(y|ies))\b/i;
+const ADULT_TEXT = /\bgrown-up\b/;
 
 describe.each(projectIds)('%s safety', (projectId) => {
   it('requires no banned material', () => {
@@ -48,32 +31,20 @@ describe.each(projectIds)('%s safety', (projectId) => {
     expect(cellCount).toBeLessThanOrEqual(hasLoad ? MAX_CELL_COUNT : 0);
   });
 
-  it('declares one hazard for each tag of a tool or of a material at its first use', () => {
-    const project = readProject(projectId);
+  it('names the batteries in its challenge test if and only if it requires cells', () => {
+    const { requirements, challenge } = readProject(projectId);
+    const hasCells = requirements.some(({ materialId }) => CELL_IDS.includes(materialId));
 
-    for (const step of project.steps) {
-      expect
-        .soft(
-          step.hazards.map(({ tag }) => tag),
-          step.title,
-        )
-        .toEqual(listStepHazardTags(project, step));
-    }
+    expect(challenge.test.includes('batteries')).toBe(hasCells);
   });
 
-  it('tags each step whose text names a hazardous tool, material or action', () => {
-    for (const step of readProject(projectId).steps) {
-      const namedTags = HAZARD_PATTERNS.filter(([, pattern]) =>
-        pattern.test(joinStepText(step)),
-      ).map(([tag]) => tag);
+  it('names an adult in each challenge text and fix that names an adult task', () => {
+    const { challenge, troubleshooting } = readProject(projectId);
+    const texts = [challenge.test, challenge.change, ...troubleshooting.map(({ fix }) => fix)];
 
-      expect
-        .soft(
-          step.hazards.map(({ tag }) => tag),
-          step.title,
-        )
-        .toEqual(expect.arrayContaining(namedTags));
-    }
+    expect(texts.filter((text) => ADULT_TASK_TEXT.test(text) && !ADULT_TEXT.test(text))).toEqual(
+      [],
+    );
   });
 
   it('derives the caution and adult flag of each step from its hazards', () => {

@@ -51,6 +51,14 @@ describe.each(projectIds)('%s text', (projectId) => {
     );
   });
 
+  it('has a challenge unit that is a length symbol or a regular plural', () => {
+    expect(readProject(projectId).challenge.unit).toMatch(/^(mm|cm|m|[a-z]+s)$/);
+  });
+
+  it('has no straight apostrophe', () => {
+    expect(JSON.stringify(readProject(projectId))).not.toContain("'");
+  });
+
   it('gives inches in each step text that gives centimeters', () => {
     const texts = readProject(projectId).steps.flatMap(({ summary, text }) => [summary, text]);
 

@@ -95,6 +95,10 @@ describe.each(toyTypes)('%s template', (toyType) => {
     expect(firstFixes.join(' ')).not.toMatch(DISASSEMBLY_PATTERN);
   });
 
+  it('has no straight apostrophe', () => {
+    expect(JSON.stringify(readTemplate(toyType))).not.toContain("'");
+  });
+
   it('has a caution on every step', () => {
     expect(readTemplate(toyType).steps.filter(({ caution }) => caution === null)).toEqual([]);
   });

@@ -9,17 +9,17 @@ const HAZARD_NOTES: Record<HazardTag, string> = {
   heat: 'An adult handles anything hot.',
   glue_gun: 'An adult handles the glue gun. Tape works too.',
   battery:
-    'An adult checks the wiring, puts the batteries in and takes them out afterwards. Stop if anything feels warm.',
+    'An adult checks the wiring, puts the batteries in and takes them out afterward. Stop if anything feels warm.',
   spring: 'Let springs run down first, protect your eyes and keep gearboxes closed.',
   small_part:
-    'Small parts can choke. Keep them away from children under 3 and count them back afterwards.',
+    'Small parts can choke. Keep them away from children under 3 and count them back afterward.',
   magnet: 'Use only a large magnet sealed in a case, and never put it near your mouth.',
   balloon:
     'Children under 8 can choke on flat or burst balloons. An adult blows them up and clears up any pieces at once.',
-  cord: 'Never put string around a neck or at neck height. Take it down afterwards.',
+  cord: 'Never put string around a neck or at neck height. Take it down afterward.',
   projectile: 'Launch only soft, blunt things, and never at people or pets.',
   sunlight: 'Never look at the sun, not even through something you have built.',
-  water: 'Stay with children near water and empty it out afterwards.',
+  water: 'Stay with children near water and empty it out afterward.',
 };
 
 const ALLERGEN_NOTES: Record<Allergen, string> = {
