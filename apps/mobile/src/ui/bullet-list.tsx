@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import type { ColorName } from './tokens';
 
 interface BulletListProps {
   items: readonly string[];
-  color?: ColorName;
 }
 
-export function BulletList({ items, color = 'text' }: BulletListProps): ReactElement {
+export function BulletList({ items }: BulletListProps): ReactElement {
   return (
     <Column gap={8}>
       {items.map((item) => (
         <Row key={item} align="flex-start">
-          <Text variant="bodyStrong" color={color} aria-hidden>
+          <Text variant="bodyStrong" aria-hidden>
             •
           </Text>
           <Column fill>
-            <Text color={color}>{item}</Text>
+            <Text>{item}</Text>
           </Column>
         </Row>
       ))}

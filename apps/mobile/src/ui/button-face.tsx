@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 import { useColors } from './theme';
-import { radii, type ColorName } from './tokens';
+import { MAX_CONTROL_FONT_SCALE, radii, type ColorName } from './tokens';
 
 const EDGE_HEIGHT = 4;
 const HEIGHT_BY_SIZE = { regular: 56, large: 64 };
@@ -64,7 +64,13 @@ export function ButtonFace({
         {isLoading && <ActivityIndicator aria-hidden color={colors[colorNames.text]} />}
         {icon && !isLoading && <Icon icon={icon} color={colorNames.text} />}
         {text !== undefined && (
-          <Text variant="subheading" color={colorNames.text} align="center" selectable={false}>
+          <Text
+            variant="subheading"
+            color={colorNames.text}
+            align="center"
+            selectable={false}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {text}
           </Text>
         )}

@@ -3,12 +3,8 @@ export function capitalizeText(text: string): string {
 }
 
 /** Returns, for example, "1 part" or "3 parts". */
-export function formatCount(
-  count: number,
-  singularNoun: string,
-  pluralNoun = `${singularNoun}s`,
-): string {
-  return `${count} ${count === 1 ? singularNoun : pluralNoun}`;
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
 /** Returns, for example, "cork, straw and string". */

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useScreenPadding, useScreenStyles } from './screen';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from './tokens';
+import { useIsTextLarge } from './use-is-text-large';
 
 const ITEM_GAP = 12;
 
@@ -11,7 +12,7 @@ interface ListScreenProps<Item> extends Pick<
   FlashListProps<Item>,
   'data' | 'keyExtractor' | 'numColumns'
 > {
-  /** Stays above the list. */
+  /** Stays above the list. With large text it scrolls with the list, which needs the height. */
   header: ReactNode;
   /** Stays below the list and rises with the keyboard. */
   footer?: ReactNode;
@@ -37,6 +38,7 @@ export function ListScreen<Item>({
   const styles = useScreenStyles();
   const padding = useScreenPadding();
   const { width } = useWindowDimensions();
+  const isHeaderFixed = !useIsTextLarge();
   const sideMargin = SCREEN_MARGIN + Math.max(0, width - MAX_CONTENT_WIDTH) / 2;
 
   return (
@@ -46,11 +48,18 @@ export function ListScreen<Item>({
       keyboardVerticalOffset={ITEM_GAP - padding.bottom}
       style={styles.screen}
     >
-      <View style={[styles.column, styles.header, { paddingTop: padding.top }]}>{header}</View>
+      <View style={[styles.column, styles.header, { paddingTop: padding.top }]}>
+        {isHeaderFixed && header}
+      </View>
       <FlashList
         {...listProps}
         renderItem={({ item }) => <ListCell>{renderItem(item)}</ListCell>}
-        ListHeaderComponent={listHeader ? <ListCell>{listHeader}</ListCell> : null}
+        ListHeaderComponent={
+          <>
+            {!isHeaderFixed && <ListCell>{header}</ListCell>}
+            {listHeader ? <ListCell>{listHeader}</ListCell> : null}
+          </>
+        }
         ListFooterComponent={listFooter ? <ListCell>{listFooter}</ListCell> : null}
         ListEmptyComponent={emptyState ? <ListCell>{emptyState}</ListCell> : null}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -8,6 +8,7 @@ import { Text } from './text';
 import { useColors } from './theme';
 import type { Tone } from './tokens';
 import { Touchable } from './touchable';
+import { useIsTextLarge } from './use-is-text-large';
 import { usePendingAction } from './use-pending-action';
 
 interface MenuRowProps {
@@ -28,11 +29,12 @@ export function MenuRow({
   onPress,
 }: MenuRowProps): ReactElement {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const { isPending, runAction } = usePendingAction(onPress);
   return (
     <Touchable label={label} accessibilityHint={detail} aria-busy={isPending} onPress={runAction}>
       <Row gap={12}>
-        <IconTile icon={icon} tone={tone} />
+        {!isTextLarge && <IconTile icon={icon} tone={tone} />}
         <Column fill>
           <Text variant="bodyStrong">{label}</Text>
           {detail !== undefined && (

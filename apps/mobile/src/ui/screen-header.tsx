@@ -6,14 +6,17 @@ import { Column, Row } from './layout';
 import { Heading, Text } from './text';
 import { useGoBack } from './use-go-back';
 
+// A header has two lines for each text, and must leave room for the content.
+const MAX_FONT_SCALE_BY_VARIANT = { title: 1.15, heading: 1.4, caption: 1.6 };
+
 export function BackButton({ onPress }: { onPress?: () => void }): ReactElement {
   const goBack = useGoBack();
   return <IconButton icon={ArrowLeft} label="Back" onPress={onPress ?? goBack} />;
 }
 
-export function CloseButton({ onPress }: { onPress?: () => void }): ReactElement {
+export function CloseButton(): ReactElement {
   const goBack = useGoBack();
-  return <IconButton icon={X} label="Close" onPress={onPress ?? goBack} />;
+  return <IconButton icon={X} label="Close" onPress={goBack} />;
 }
 
 interface TabHeaderProps {
@@ -54,11 +57,20 @@ function HeaderTitle({
 }: TabHeaderProps & { variant: 'title' | 'heading' }): ReactElement {
   return (
     <Column fill>
-      <Heading variant={variant} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+      <Heading
+        variant={variant}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant]}
+      >
         {title}
       </Heading>
       {subtitle !== undefined && (
-        <Text variant="caption" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.6}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT.caption}
+        >
           {subtitle}
         </Text>
       )}

@@ -53,19 +53,14 @@ export function StateMessage({
   );
 }
 
-export function OfflineMessage({
-  text,
-  children,
-}: Pick<StateMessageProps, 'text' | 'children'>): ReactElement {
+export function OfflineMessage({ text }: Pick<StateMessageProps, 'text'>): ReactElement {
   return (
     <StateMessage
       illustration="materials-group"
       icon={WifiOff}
       title="Needs a connection"
       text={text}
-    >
-      {children}
-    </StateMessage>
+    />
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
-import { MIN_TOUCH_SIZE, type ColorName } from './tokens';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, type ColorName } from './tokens';
 import { Touchable } from './touchable';
 import { usePendingAction } from './use-pending-action';
 
@@ -29,7 +29,12 @@ export function TextButton({
   return (
     <Touchable label={label} onPress={runAction} disabled={isInactive} style={styles.button}>
       {icon && <Icon icon={icon} size={20} color={textColor} />}
-      <Text variant="bodyStrong" color={textColor} align="center">
+      <Text
+        variant="bodyStrong"
+        color={textColor}
+        align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

@@ -149,3 +149,5 @@ export const SCREEN_MARGIN = 20;
 export const MAX_CONTENT_WIDTH = 640;
 export const MIN_TOUCH_SIZE = 44;
 export const PRESSED_OPACITY = 0.7;
+/** The largest text scale of a button or tile, at which its longest word still fits a line. */
+export const MAX_CONTROL_FONT_SCALE = 1.5;

@@ -7,3 +7,8 @@ export function useColumnCount(minColumnWidth: number): number {
   const contentWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN;
   return Math.max(2, Math.floor(contentWidth / (minColumnWidth * Math.max(1, fontScale))));
 }
+
+/** Rounds down, since widths that sum to more than 100% wrap the last column. */
+export function computeColumnWidth(columnCount: number): `${number}%` {
+  return `${Math.floor(1000 / columnCount) / 10}%`;
+}

@@ -199,3 +199,10 @@ it('shows "Needs a connection" when offline', async () => {
 
   expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
 });
+
+it('offers a screen reader one box for each detected item', async () => {
+  await takePhoto();
+  await screen.findByText('We spotted 5 things');
+
+  expect(screen.getAllByRole('button', { name: /^Show .* in the list$/ })).toHaveLength(5);
+});

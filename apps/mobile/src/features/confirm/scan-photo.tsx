@@ -50,6 +50,7 @@ export function ScanPhoto({ imageKey, items, onSelectItem }: ScanPhotoProps): Re
             key={`${item.id}-${boxIndex}`}
             name={item.name}
             box={box}
+            isAccessible={boxIndex === 0}
             photoSize={photoSize}
             onPress={() => onSelectItem(item.id)}
           />
@@ -75,17 +76,28 @@ export function ScanPhoto({ imageKey, items, onSelectItem }: ScanPhotoProps): Re
 interface DetectionBoxProps {
   name: string;
   box: BoundingBox;
+  /** Screen readers need only one box of each item. */
+  isAccessible: boolean;
   photoSize: Size;
   onPress: () => void;
 }
 
-function DetectionBox({ name, box, photoSize, onPress }: DetectionBoxProps): ReactElement {
+function DetectionBox({
+  name,
+  box,
+  isAccessible,
+  photoSize,
+  onPress,
+}: DetectionBoxProps): ReactElement {
   const styles = useStyles();
   const rectangle = scaleBox(box, photoSize);
   const hitSlop = Math.max(0, MIN_TOUCH_SIZE - Math.min(rectangle.width, rectangle.height)) / 2;
   return (
     <Touchable
       label={`Show ${name} in the list`}
+      accessible={isAccessible}
+      aria-hidden={!isAccessible}
+      tabIndex={isAccessible ? 0 : -1}
       hitSlop={hitSlop}
       onPress={onPress}
       style={[styles.box, rectangle]}

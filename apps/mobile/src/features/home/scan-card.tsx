@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { usePlan } from '../../account';
 import { Button } from '../../ui/button';
 import { Illustration } from '../../ui/illustration';
@@ -8,16 +8,14 @@ import { Column, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme';
 import { radii } from '../../ui/tokens';
+import { useIsTextLarge } from '../../ui/use-is-text-large';
 import { formatScanCounter } from '../scan/scan-counter';
 import { useOpenScan } from '../scan/use-open-scan';
-
-// Above this text size, the words need the illustration's width.
-const MAX_ILLUSTRATED_FONT_SCALE = 1.3;
 
 export function ScanCard(): ReactElement {
   const styles = useStyles();
   const { remainingScanCount } = usePlan();
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const openScan = useOpenScan();
 
   return (
@@ -30,7 +28,7 @@ export function ScanCard(): ReactElement {
             {formatScanCounter(remainingScanCount)}
           </Text>
         </Column>
-        {fontScale <= MAX_ILLUSTRATED_FONT_SCALE && (
+        {!isTextLarge && (
           <View style={styles.illustration}>
             <Illustration name="materials-group" />
           </View>

@@ -6,6 +6,7 @@ import { Column, Row } from '../../ui/layout';
 import { MaterialPicture } from '../../ui/material-picture';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
+import { MAX_CONTROL_FONT_SCALE } from '../../ui/tokens';
 import { usePartCountText } from '../materials/use-part-count-text';
 
 export function ShortcutCards(): ReactElement {
@@ -56,8 +57,14 @@ function ShortcutCard({
           {isLocked && <Tag tone="primary" label="PRO" />}
         </Row>
         <Column>
-          <Text variant="subheading">{title}</Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="subheading" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            {title}
+          </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {detail}
           </Text>
         </Column>

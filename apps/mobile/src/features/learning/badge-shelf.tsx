@@ -8,7 +8,7 @@ import { Column, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { createStylesHook, useColors } from '../../ui/theme';
 import { radii } from '../../ui/tokens';
-import { useColumnCount } from '../../ui/use-column-count';
+import { computeColumnWidth, useColumnCount } from '../../ui/use-column-count';
 import { CONCEPTS } from '../projects/concepts';
 import { BADGE_LEVEL_THRESHOLDS, computeBadges, type Badge } from './badges';
 import { useCompletedBuilds } from './use-completed-builds';
@@ -30,7 +30,7 @@ export function BadgeShelf(): ReactElement {
       </Column>
       <View style={styles.grid}>
         {badges.map((badge) => (
-          <View key={badge.conceptId} style={{ width: `${100 / columnCount}%` }}>
+          <View key={badge.conceptId} style={{ width: computeColumnWidth(columnCount) }}>
             <BadgeMedal {...badge} />
           </View>
         ))}

@@ -5,7 +5,7 @@ import { MaterialPicture } from '../../ui/material-picture';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme';
-import { radii } from '../../ui/tokens';
+import { MAX_CONTROL_FONT_SCALE, radii } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 export const MIN_TILE_WIDTH = 92;
@@ -36,7 +36,7 @@ export function MaterialTile({
     >
       <MaterialPicture materialId={materialId} size={68} />
       <View style={styles.name}>
-        <Text variant="tag" align="center">
+        <Text variant="tag" align="center" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {capitalizeText(name)}
         </Text>
       </View>

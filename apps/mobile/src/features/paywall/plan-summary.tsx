@@ -2,8 +2,8 @@ import Package from 'lucide-react-native/icons/package';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { IconTile } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Row } from '../../ui/layout';
+import { TitledText } from '../../ui/titled-text';
 import { useActivePlan } from './use-active-plan';
 
 export function PlanSummary(): ReactElement {
@@ -15,12 +15,7 @@ export function PlanSummary(): ReactElement {
       ) : (
         <IconTile icon={Sparkles} tone="success" />
       )}
-      <Column fill gap={2}>
-        <Text variant="subheading">{name}</Text>
-        <Text variant="caption" color="textSecondary">
-          {summary}
-        </Text>
-      </Column>
+      <TitledText title={name} text={summary} />
     </Row>
   );
 }

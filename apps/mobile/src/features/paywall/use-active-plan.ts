@@ -1,5 +1,6 @@
 import { FREE_LIMITS, type Plan } from '@kids-stem/domain';
 import { usePlan, useProfile } from '../../account';
+import { formatDate } from '../../ui/format-text';
 
 interface ActivePlan {
   /** `free` once a subscription has expired, whatever the stored Profile says. */
@@ -18,7 +19,7 @@ export function useActivePlan(): ActivePlan {
     return { plan: 'free', name: 'Free plan', summary };
   }
   if (plan === 'pro_sub' && planExpiresAt !== null) {
-    const expiryDate = new Date(planExpiresAt).toLocaleDateString(undefined, { dateStyle: 'long' });
+    const expiryDate = formatDate(planExpiresAt);
     return { plan, name: 'Pro subscription', summary: `Renews or ends on ${expiryDate}` };
   }
   return { plan, name: 'Pro Lifetime', summary: 'Yours to keep, with nothing more to pay' };

@@ -13,6 +13,7 @@ import { OptionCard } from '../../ui/option-card';
 import { Panel } from '../../ui/panel';
 import { PictureFrame } from '../../ui/picture-frame';
 import { TitledText } from '../../ui/titled-text';
+import { useIsTextLarge } from '../../ui/use-is-text-large';
 import { RescuePage, type RescueProps } from './rescue-page';
 import { DECISION_LABELS, STOP_CONDITION_TEXT } from './rescue-text';
 import { useRescueRequest } from './use-rescues';
@@ -47,6 +48,7 @@ interface DecisionPageProps extends RescueProps {
 
 export function DecisionPage({ rescue, onBack, onNext }: DecisionPageProps): ReactElement {
   const { sendRequest, errorText } = useRescueRequest();
+  const isTextLarge = useIsTextLarge();
   const [decision, setDecision] = useState(rescue.decision);
   const isStopped = rescue.stopConditions.length > 0;
   const options = [
@@ -91,7 +93,7 @@ export function DecisionPage({ rescue, onBack, onNext }: DecisionPageProps): Rea
             onPress={() => setDecision(value)}
           >
             <TitledText title={DECISION_LABELS[value]} text={text} />
-            <IconTile icon={icon} tone={tone} size={56} />
+            {!isTextLarge && <IconTile icon={icon} tone={tone} size={56} />}
           </OptionCard>
         ))}
       </Column>

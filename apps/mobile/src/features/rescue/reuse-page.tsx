@@ -13,6 +13,7 @@ import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { TextButton } from '../../ui/text-button';
 import { TitledText } from '../../ui/titled-text';
+import { useIsTextLarge } from '../../ui/use-is-text-large';
 import { useLocalEdit } from '../../ui/use-local-edit';
 import { useSelection } from '../../ui/use-selection';
 import { OutcomePage, type OutcomeProps } from './outcome-pages';
@@ -23,6 +24,7 @@ type RescuedPart = CandidatePart & { id: string; source: 'rescue' };
 export function ReusePage(props: OutcomeProps): ReactElement {
   const { id: rescueId, candidateParts } = props.rescue;
   const storedPartIds = new Set(useParts().map(({ id }) => id));
+  const isTextLarge = useIsTextLarge();
   const [isChoosingMore, setIsChoosingMore] = useState(false);
 
   // A derived id keeps a reopened rescue, on any device, from saving the same part twice.
@@ -48,7 +50,7 @@ export function ReusePage(props: OutcomeProps): ReactElement {
             <Column fill>
               <Text variant="bodyStrong">{formatPart(part)}</Text>
             </Column>
-            <Tag tone="success" icon={Check} label="Saved" />
+            {!isTextLarge && <Tag tone="success" icon={Check} label="Saved" />}
           </Row>
         ))}
         {unsavedParts.length > 0 && (

@@ -6,9 +6,9 @@ import { IconTile } from '../../ui/icon';
 import { PictureFrame } from '../../ui/picture-frame';
 import { Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme';
-import { radii, selectPictureColor } from '../../ui/tokens';
+import { MAX_CONTROL_FONT_SCALE, radii, selectPictureColor } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { useColumnCount } from '../../ui/use-column-count';
+import { computeColumnWidth, useColumnCount } from '../../ui/use-column-count';
 import { StoredImage } from '../photos/stored-image';
 import { TOY_TYPE_LABELS } from './rescue-text';
 
@@ -35,10 +35,7 @@ export function ToyTypeGrid({
       {toyTypes.map((toyType) => {
         const isSelected = toyType === selectedToyType;
         return (
-          <View
-            key={toyType}
-            style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
-          >
+          <View key={toyType} style={[styles.cell, { width: computeColumnWidth(columnCount) }]}>
             <Touchable
               role="radio"
               aria-checked={isSelected}
@@ -50,7 +47,7 @@ export function ToyTypeGrid({
                 <StoredImage imageKey={formatCoverImageKey('toys', toyType)} />
               </PictureFrame>
               <View style={styles.name}>
-                <Text variant="tag" align="center">
+                <Text variant="tag" align="center" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                   {TOY_TYPE_LABELS[toyType]}
                 </Text>
               </View>

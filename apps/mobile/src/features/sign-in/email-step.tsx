@@ -60,7 +60,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
               isLoading={isPending}
               onPress={sendCode}
             />
-            <Row justify="center" gap={24}>
+            <Row justify="space-evenly" gap={12} wrap>
               <TextButton label="Emergency help" onPress={() => router.navigate('/emergency')} />
               <TextButton label="Privacy" onPress={() => router.navigate('/privacy')} />
             </Row>
