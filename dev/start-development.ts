@@ -129,6 +129,7 @@ async function runDevelopment(): Promise<void> {
     : 'none, so scan results are samples. Run `npm run models:prepare` for real scans.';
   console.log(`
   Browser preview  http://localhost:${PREVIEW_PORT}
+  Phone            http://${findLanAddress()}:${PHONE_PORT} (enter it in the development build)
   API              ${previewApiUrl} (from a phone: ${phoneApiUrl})
   Recognizer       ${recognizerStatus}
   Sign-in codes    appear here and beside the preview
