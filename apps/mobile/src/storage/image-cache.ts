@@ -74,11 +74,6 @@ export class ImageCache {
     await download;
   }
 
-  async readImage(imageKey: string): Promise<Uint8Array<ArrayBuffer>> {
-    await this.cacheImage(imageKey);
-    return this.dependencies.imageStore.readImage(imageKey);
-  }
-
   /** Never rejects: a picture that fails is requested again when a screen shows it. */
   async prefetchProjectImages({
     coverImageKey,

@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
-import { AppState } from 'react-native';
 import {
   AccountProvider,
   createId,
@@ -19,6 +18,7 @@ import { FakeNetwork } from '../fakes/fake-network';
 import { MemoryDatabases } from '../fakes/memory-databases';
 import { MemoryImageStores } from '../fakes/memory-image-stores';
 import { MemorySecureStore } from '../fakes/memory-secure-store';
+import { cycleAppState } from '../support/user-actions';
 
 const COVER_KEY = 'catalog/projects/cup-tower/cover.webp';
 const PART_FIELDS = {
@@ -121,11 +121,19 @@ it('syncs and refreshes the Profile on reconnection', async () => {
 it('refreshes the Profile when the app returns to the foreground', async () => {
   const { network } = await renderSignedIn(useParts);
   await act(async () => network.setOnline(true));
-  const onAppStateChange = jest.mocked(AppState.addEventListener).mock.lastCall?.[1];
 
-  await act(async () => onAppStateChange?.('active'));
+  await act(async () => cycleAppState());
 
   expect(network.findRequests('/v1/profile')).toHaveLength(2);
+});
+
+it('reads the network state again when the app returns to the foreground', async () => {
+  const { network } = await renderSignedIn(useParts);
+  const refreshNetwork = jest.spyOn(network, 'refresh');
+
+  await act(async () => cycleAppState());
+
+  expect(refreshNetwork).toHaveBeenCalledTimes(1);
 });
 
 it('downloads a missing image on reconnection', async () => {

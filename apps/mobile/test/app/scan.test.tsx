@@ -7,7 +7,7 @@ import {
   restartApp,
 } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
-import { leaveAndReturn, listButtonLabels, pressButton, scanPhoto } from '../support/user-actions';
+import { cycleAppState, listButtonLabels, pressButton, scanPhoto } from '../support/user-actions';
 
 const server = setUpTestServer();
 let phone;
@@ -84,7 +84,7 @@ describe('acceptance check 3: with the camera denied', () => {
   it('removes the explanation on return from the system settings', async () => {
     await pressButton('Open settings');
 
-    leaveAndReturn();
+    cycleAppState();
 
     expect(screen.queryByText('The camera is turned off')).toBeNull();
   });
@@ -92,7 +92,7 @@ describe('acceptance check 3: with the camera denied', () => {
   it('keeps the explanation on return from the permission dialog', async () => {
     await screen.findByText('The camera is turned off');
 
-    leaveAndReturn();
+    cycleAppState();
 
     expect(screen.getByText('The camera is turned off')).toBeOnTheScreen();
   });

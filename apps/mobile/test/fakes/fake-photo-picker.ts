@@ -2,7 +2,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type { PhotoPicker, PhotoSource, PickPhotoResult } from '../../src/platform/photo-picker';
 
-export const SAMPLE_PHOTO_URI = pathToFileURL(
+const SAMPLE_PHOTO_URI = pathToFileURL(
   path.join(__dirname, '../../../../dev/preview/sample-tray.jpg'),
 ).href;
 

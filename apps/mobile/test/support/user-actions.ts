@@ -46,7 +46,7 @@ export function openLink(href) {
 }
 
 /** Sends the app to the background and then to the foreground. */
-export function leaveAndReturn() {
+export function cycleAppState() {
   const { calls, results } = AppState.addEventListener.mock;
   const listeners = calls
     .filter((_call, index) => results[index].value.remove.mock.calls.length === 0)
