@@ -1,13 +1,10 @@
 import { expect, test } from 'vitest';
 
 import { readPhraseEmbeddings } from '../../src/recognizer/phrases/phrase-embeddings';
+import { type ClassScore, getProbability } from '../../src/recognizer/pipeline/class-scores';
 import { classifyRegions } from '../../src/recognizer/pipeline/classify-regions';
 import type { EmbeddedRegion } from '../../src/recognizer/pipeline/embed-regions';
-import {
-  type ClassScore,
-  getProbability,
-  MaterialClassifier,
-} from '../../src/recognizer/pipeline/material-classifier';
+import { MaterialClassifier } from '../../src/recognizer/pipeline/material-classifier';
 import { normalizeVector, sumVectors } from '../../src/recognizer/pipeline/vectors';
 import { buildBox } from './support/regions';
 

@@ -3,16 +3,12 @@ import assert from 'node:assert';
 import type { Recognition } from '@kids-stem/domain';
 
 import { buildItems } from './build-items';
+import { getBestScore, isMaterialClass, listMaterialIds } from './class-scores';
 import { classifyRegions } from './classify-regions';
 import { detectPhotoIssue } from './detect-photo-issue';
 import { embedRegions } from './embed-regions';
 import { findAttachments } from './find-attachments';
-import {
-  getBestScore,
-  isMaterialClass,
-  listMaterialIds,
-  type MaterialClassifier,
-} from './material-classifier';
+import type { MaterialClassifier } from './material-classifier';
 import { decodePhoto, getPhotoBox } from './photo';
 import { proposeRegions } from './propose-regions';
 import { refineEmbeddings } from './refine-embeddings';

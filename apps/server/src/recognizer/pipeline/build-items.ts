@@ -1,7 +1,7 @@
 import { type BoundingBox, getMaterial, type RecognizedItem } from '@kids-stem/domain';
 
 import { type Box, getHeight, getWidth, intersectBoxes } from './boxes';
-import { getProbability, listMaterialIds } from './material-classifier';
+import { getProbability, listMaterialIds } from './class-scores';
 import { findMostProbableRegion, groupByClass, type Region } from './regions';
 
 const alternativeCount = 2;

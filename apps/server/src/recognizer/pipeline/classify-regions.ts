@@ -1,11 +1,7 @@
 import { areSeparate } from './boxes';
+import { type ClassScore, isMaterialClass, normalizeScores } from './class-scores';
 import type { EmbeddedRegion } from './embed-regions';
-import {
-  type ClassScore,
-  isMaterialClass,
-  type MaterialClassifier,
-  normalizeScores,
-} from './material-classifier';
+import type { MaterialClassifier } from './material-classifier';
 import type { Region } from './regions';
 import { computeDotProduct, normalizeVector, scaleVector, sumVectors } from './vectors';
 

@@ -1,6 +1,7 @@
 import { areSeparate, type Box, getHeight, getWidth, projectBox, type ScoredBox } from './boxes';
+import { getBestScore, normalizeScores } from './class-scores';
 import { embedRegions } from './embed-regions';
-import { getBestScore, type MaterialClassifier, normalizeScores } from './material-classifier';
+import type { MaterialClassifier } from './material-classifier';
 import type { Photo } from './photo';
 import { findMostProbableRegion, groupByClass, type Region } from './regions';
 import type { VisionModels } from './vision-models';

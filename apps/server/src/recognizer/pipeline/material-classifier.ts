@@ -1,18 +1,22 @@
 import type { PhraseEmbeddings } from '../phrases/phrase-embeddings';
 import phrases from '../phrases/phrases.json';
-import { computeDotProduct } from './vectors';
+import {
+  backgroundClassId,
+  type ClassScore,
+  isMaterialClass,
+  normalizeScores,
+  otherObjectClassId,
+} from './class-scores';
+import { computeDotProduct, normalizeVector, scaleVector, sumVectors } from './vectors';
 
-/** The factor that CLIP was trained with to convert a cosine similarity to a logit. */
-const logitScale = 100;
+/** Converts a cosine similarity to a logit. CLIP uses 100; centering widens the differences. */
+const logitScale = 80;
 
-export const backgroundClassId = 'background';
-export const otherObjectClassId = 'other-object';
+/** Each phrase of a material is moved this fraction of the way to the material's mean. */
+const smoothingFraction = 0.3;
 
-export interface ClassScore {
-  /** A material id, `backgroundClassId` or `otherObjectClassId`. */
-  classId: string;
-  probability: number;
-}
+/** This fraction of the mean of all phrases, which describes no class, is subtracted from each. */
+const centeringFraction = 0.3;
 
 /** Zero-shot classification of a CLIP image embedding. */
 export class MaterialClassifier {
@@ -24,10 +28,19 @@ export class MaterialClassifier {
       [backgroundClassId]: phrases.backgrounds,
       [otherObjectClassId]: phrases.otherObjects,
     };
-    this.classes = Object.entries(phrasesByClassId).map(([classId, classPhrases]) => ({
-      classId,
-      embeddings: classPhrases.map((phrase) => getEmbedding(phraseEmbeddings, phrase)),
-    }));
+    const centeringOffset = scaleVector(
+      sumVectors([...phraseEmbeddings.values()]),
+      -centeringFraction / phraseEmbeddings.size,
+    );
+    this.classes = Object.entries(phrasesByClassId).map(([classId, classPhrases]) => {
+      const embeddings = classPhrases.map((phrase) => getEmbedding(phraseEmbeddings, phrase));
+      return {
+        classId,
+        embeddings: (isMaterialClass(classId) ? smoothEmbeddings(embeddings) : embeddings).map(
+          (embedding) => normalizeVector(sumVectors([embedding, centeringOffset])),
+        ),
+      };
+    });
   }
 
   /** A softmax over all phrases, summed per class: a class with more phrases has a higher prior. */
@@ -45,31 +58,11 @@ export class MaterialClassifier {
   }
 }
 
-/** Scales `scores` to a sum of 1 and sorts them in descending order. */
-export function normalizeScores(scores: ClassScore[]): ClassScore[] {
-  const total = scores.reduce((sum, { probability }) => sum + probability, 0);
-  return scores
-    .map(({ classId, probability }) => ({ classId, probability: probability / total }))
-    .sort((first, second) => second.probability - first.probability);
-}
-
-export function getProbability(scores: ClassScore[], classId: string): number {
-  return scores.find((score) => score.classId === classId)?.probability ?? 0;
-}
-
-/** `scores` must be in descending order. */
-export function getBestScore(scores: ClassScore[]): ClassScore {
-  const [bestScore] = scores;
-  if (bestScore === undefined) throw new Error('scores must not be empty');
-  return bestScore;
-}
-
-export function isMaterialClass(classId: string): boolean {
-  return classId !== backgroundClassId && classId !== otherObjectClassId;
-}
-
-export function listMaterialIds(scores: ClassScore[]): string[] {
-  return scores.map(({ classId }) => classId).filter(isMaterialClass);
+function smoothEmbeddings(embeddings: Float32Array[]): Float32Array[] {
+  const weightedMean = scaleVector(normalizeVector(sumVectors(embeddings)), smoothingFraction);
+  return embeddings.map((embedding) =>
+    normalizeVector(sumVectors([scaleVector(embedding, 1 - smoothingFraction), weightedMean])),
+  );
 }
 
 function getEmbedding(phraseEmbeddings: PhraseEmbeddings, phrase: string): Float32Array {

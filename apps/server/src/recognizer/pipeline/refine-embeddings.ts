@@ -1,5 +1,6 @@
+import { getBestScore } from './class-scores';
 import { type EmbeddedRegion, embedRegions } from './embed-regions';
-import { getBestScore, type MaterialClassifier } from './material-classifier';
+import type { MaterialClassifier } from './material-classifier';
 import type { Photo } from './photo';
 import { normalizeVector, sumVectors } from './vectors';
 import type { VisionModels } from './vision-models';

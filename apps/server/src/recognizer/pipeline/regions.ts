@@ -1,5 +1,5 @@
 import type { ScoredBox } from './boxes';
-import { type ClassScore, getBestScore, getProbability } from './material-classifier';
+import { type ClassScore, getBestScore, getProbability } from './class-scores';
 
 export interface Region {
   box: ScoredBox;

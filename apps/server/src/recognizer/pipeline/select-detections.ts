@@ -1,5 +1,5 @@
 import { areSeparate, computeContainment, computeOverlap } from './boxes';
-import { getBestScore, isMaterialClass, otherObjectClassId } from './material-classifier';
+import { getBestScore, isMaterialClass, otherObjectClassId } from './class-scores';
 import { groupByClass, type Region } from './regions';
 
 /** A region above this probability is counted if its material has `minMaterialEvidence`. */

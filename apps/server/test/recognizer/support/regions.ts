@@ -1,4 +1,4 @@
-import { normalizeScores } from '../../../src/recognizer/pipeline/material-classifier';
+import { normalizeScores } from '../../../src/recognizer/pipeline/class-scores';
 
 export function buildBox(left: number, top: number, size: number, score = 0.5) {
   return { left, top, right: left + size, bottom: top + size, score };

@@ -1,0 +1,35 @@
+export const backgroundClassId = 'background';
+export const otherObjectClassId = 'other-object';
+
+export interface ClassScore {
+  /** A material id, `backgroundClassId` or `otherObjectClassId`. */
+  classId: string;
+  probability: number;
+}
+
+/** Scales `scores` to a sum of 1 and sorts them in descending order. */
+export function normalizeScores(scores: ClassScore[]): ClassScore[] {
+  const total = scores.reduce((sum, { probability }) => sum + probability, 0);
+  return scores
+    .map(({ classId, probability }) => ({ classId, probability: probability / total }))
+    .sort((first, second) => second.probability - first.probability);
+}
+
+export function getProbability(scores: ClassScore[], classId: string): number {
+  return scores.find((score) => score.classId === classId)?.probability ?? 0;
+}
+
+/** `scores` must be in descending order. */
+export function getBestScore(scores: ClassScore[]): ClassScore {
+  const [bestScore] = scores;
+  if (bestScore === undefined) throw new Error('scores must not be empty');
+  return bestScore;
+}
+
+export function isMaterialClass(classId: string): boolean {
+  return classId !== backgroundClassId && classId !== otherObjectClassId;
+}
+
+export function listMaterialIds(scores: ClassScore[]): string[] {
+  return scores.map(({ classId }) => classId).filter(isMaterialClass);
+}
