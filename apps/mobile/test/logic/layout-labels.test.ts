@@ -3,13 +3,13 @@ import { layoutLabels } from '../../src/features/confirm/layout-labels';
 
 const photoSize = { width: 400, height: 200 };
 
-it('keeps the label of a box in the top-right corner inside the photo', () => {
+it('puts the label of a box in the top-right corner below it and inside the photo', () => {
   const [label] = layoutLabels(
     [{ text: 'Cardboard tube', boundingBoxes: [{ x: 0.95, y: 0, width: 0.05, height: 0.5 }] }],
     photoSize,
   );
 
-  expect({ top: label.top, right: label.left + label.width }).toEqual({ top: 0, right: 400 });
+  expect({ top: label.top, right: label.left + label.width }).toEqual({ top: 100, right: 400 });
 });
 
 it('moves a label below its box when the space above holds another label', () => {
