@@ -3,6 +3,7 @@ import {
   isPublicImageKey,
   parseUploadKey,
   type ProjectContent,
+  type ProjectStep,
   type UploadKind,
 } from '@kids-stem/domain';
 import { eq } from 'drizzle-orm';
@@ -79,10 +80,16 @@ export class ImageCache {
     coverImageKey,
     steps,
   }: Pick<ProjectContent, 'coverImageKey' | 'steps'>): Promise<void> {
-    await Promise.allSettled([
-      this.cacheImage(coverImageKey),
-      ...steps.map(({ imageKey, imageUrl }) => imageKey && this.cacheImage(imageKey, imageUrl)),
-    ]);
+    await Promise.allSettled([this.cacheImage(coverImageKey), this.prefetchStepImages(steps)]);
+  }
+
+  /** Never rejects. */
+  async prefetchStepImages(steps: Pick<ProjectStep, 'imageKey' | 'imageUrl'>[]): Promise<void> {
+    await Promise.allSettled(
+      steps.flatMap(({ imageKey, imageUrl }) =>
+        imageKey ? this.cacheImage(imageKey, imageUrl) : [],
+      ),
+    );
   }
 
   async deletePhoto(imageKey: string): Promise<void> {

@@ -80,6 +80,12 @@ export class LocalStore {
     if (part) this.savePart({ ...part, ...changes });
   }
 
+  /** Deletes the part when `quantity` is 0. */
+  setPartQuantity(id: string, quantity: number): void {
+    if (quantity === 0) this.deletePart(id);
+    else this.updatePart(id, { quantity });
+  }
+
   /** Returns the part as it was, which `restorePart` takes. */
   deletePart(id: string): Part | null {
     return this.deleteRow(this.replica.parts, id);

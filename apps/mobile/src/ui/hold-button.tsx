@@ -77,7 +77,7 @@ export function HoldButton({ onConfirm }: HoldButtonProps): ReactElement {
         size="large"
         isPressed={isHolding}
         icon={Hand}
-        text={isHolding ? 'Keep holding…' : 'Grown-up: hold here'}
+        text={isHolding ? 'Keep holding…' : 'Grown-up: hold\u00A0here'}
         underlay={<Animated.View style={[styles.fill, fillStyle]} />}
       />
     </Pressable>

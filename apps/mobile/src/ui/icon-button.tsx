@@ -9,6 +9,7 @@ const ICON_COLOR_BY_VARIANT = {
   surface: 'text',
   primary: 'onPrimary',
   plain: 'textSecondary',
+  inverse: 'onInverse',
 } as const;
 
 interface IconButtonProps {
@@ -43,4 +44,5 @@ const useStyles = createStylesHook((colors) => ({
   surface: { backgroundColor: colors.surface, boxShadow: `0 2px 4px ${colors.shadow}` },
   primary: { backgroundColor: colors.primary },
   plain: {},
+  inverse: {},
 }));

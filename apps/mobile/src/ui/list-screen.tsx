@@ -1,10 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useScreenPadding, useScreenStyles } from './screen';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from './tokens';
 import { useIsTextLarge } from './use-is-text-large';
+import { usePendingAction } from './use-pending-action';
 
 const ITEM_GAP = 12;
 
@@ -23,6 +25,10 @@ interface ListScreenProps<Item> extends Pick<
   listFooter?: ReactNode;
   /** Replaces the items when `data` is empty. */
   emptyState?: ReactNode;
+  /** Identifies the search or filter behind `data`. The list scrolls to the top when it changes. */
+  filterKey?: string;
+  /** Enables pull-to-refresh. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A screen whose content is a virtualized list or grid. */
@@ -33,6 +39,8 @@ export function ListScreen<Item>({
   listHeader,
   listFooter,
   emptyState,
+  filterKey,
+  onRefresh,
   ...listProps
 }: ListScreenProps<Item>): ReactElement {
   const styles = useScreenStyles();
@@ -40,6 +48,11 @@ export function ListScreen<Item>({
   const { width } = useWindowDimensions();
   const isHeaderFixed = !useIsTextLarge();
   const sideMargin = SCREEN_MARGIN + Math.max(0, width - MAX_CONTENT_WIDTH) / 2;
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const { isPending: isRefreshing, runAction: refreshList } = usePendingAction(() => onRefresh?.());
+
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToTop(), [filterKey]);
 
   return (
     <KeyboardAvoidingView
@@ -53,6 +66,9 @@ export function ListScreen<Item>({
       </View>
       <FlashList
         {...listProps}
+        ref={listRef}
+        refreshing={isRefreshing}
+        onRefresh={onRefresh && refreshList}
         renderItem={({ item }) => <ListCell>{renderItem(item)}</ListCell>}
         ListHeaderComponent={
           <>

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -12,6 +12,7 @@ import { fontFamilies, radii } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextInput>;
   label: string;
   isLabelHidden?: boolean;
   errorText?: string | null;

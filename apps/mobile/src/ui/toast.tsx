@@ -1,9 +1,20 @@
+import { useFocusEffect } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
 import { MotiView } from 'moti';
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column } from './layout';
+import { IconButton } from './icon-button';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import { TextButton } from './text-button';
 import { createStylesHook } from './theme';
@@ -21,13 +32,19 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+const ShowToastContext = createContext<((toast: Toast | null) => void) | null>(null);
 
-/** Returns the function that shows a short message, replacing the current one. */
-export function useShowToast(): (toast: Toast) => void {
+/** Returns the function that shows a short message, replacing the current one. Null hides it. */
+export function useShowToast(): (toast: Toast | null) => void {
   const showToast = use(ShowToastContext);
   if (!showToast) throw new Error('useShowToast must be called inside ToastProvider');
   return showToast;
+}
+
+/** For a screen whose toast has an action that is valid only on that screen. */
+export function useHideToastOnBlur(): void {
+  const showToast = useShowToast();
+  useFocusEffect(useCallback(() => () => showToast(null), [showToast]));
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
@@ -79,14 +96,18 @@ function ToastMessage({
             <Text color="onInverse">{text}</Text>
           </Column>
           {action && (
-            <TextButton
-              label={action.label}
-              color="onInverse"
-              onPress={() => {
-                onDismiss();
-                action.onPress();
-              }}
-            />
+            <Row gap={4}>
+              {' '}
+              <TextButton
+                label={action.label}
+                color="onInverse"
+                onPress={() => {
+                  onDismiss();
+                  action.onPress();
+                }}
+              />
+              <IconButton icon={X} label="Dismiss message" variant="inverse" onPress={onDismiss} />
+            </Row>
           )}
         </View>
       </MotiView>
@@ -106,8 +127,9 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 16,
-    paddingHorizontal: 16,
+    gap: 12,
+    paddingLeft: 16,
+    paddingRight: 8,
     paddingVertical: 6,
     borderRadius: radii.button,
     backgroundColor: colors.inverse,

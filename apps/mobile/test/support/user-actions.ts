@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AppState, DeviceEventEmitter } from 'react-native';
+import { AppState, DeviceEventEmitter, RefreshControl, ScrollView } from 'react-native';
 import { HOLD_DURATION_MS } from '../../src/ui/hold-button';
 
 /** Waits for the enabled control with `role` and `name`, then presses it. */
@@ -58,6 +58,16 @@ export function cycleAppState() {
 
 export function pressAndroidBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+/** Performs pull-to-refresh on the only mounted list that supports it. */
+export async function refreshList() {
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+}
+
+/** Returns the mock that records every later `scrollTo` call, since Jest has no scroll offset. */
+export function spyOnScrolling() {
+  return ScrollView.prototype.scrollTo.mockClear();
 }
 
 /** Goes from Home to Confirm with the fake recognizer's result. */

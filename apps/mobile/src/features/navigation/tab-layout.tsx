@@ -25,6 +25,14 @@ export function TabLayout(): ReactElement {
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const selectedRouteName = state.routes[state.index]?.name;
+
+  function openTab(routeName: string): void {
+    // The selected tab's list scrolls to the top on this event.
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <TabList style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 4) }]}>
       {TABS.map(({ routeName, label, icon }) => {
@@ -35,7 +43,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             key={routeName}
             isSelected={isSelected}
             label={label}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => openTab(routeName)}
             style={styles.tab}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
