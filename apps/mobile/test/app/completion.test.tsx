@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { arrangeBuild, arrangeParts, arrangeSecondPhone } from '../support/arrangements';
 import { createSignedInPhone, launchApp, restartApp } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
@@ -7,6 +8,7 @@ import {
   enterText,
   listPartRows,
   openTab,
+  pressAndroidBack,
   pressButton,
   pressButtonRepeatedly,
 } from '../support/user-actions';
@@ -29,6 +31,13 @@ beforeEach(async () => {
 async function openCompletedTab() {
   await openTab('My Projects');
   await openTab('Completed');
+}
+
+async function saveAndReopenBuild() {
+  await pressButton('Save');
+  await pressButton('Keep them');
+  await openCompletedTab();
+  await pressButton(/^Sail Car, Built/);
 }
 
 async function submitNumber(label, text, buttonName) {
@@ -95,6 +104,31 @@ describe('the challenge', () => {
     expect(screen.getByText('A bigger push makes it go further.')).toBeOnTheScreen();
   });
 
+  it('stores a typed guess on Save', async () => {
+    await enterText('Your guess', '150');
+
+    await saveAndReopenBuild();
+
+    expect(await screen.findByRole('img', { name: 'Guess: 150 cm' })).toBeOnTheScreen();
+  });
+
+  it('stores a typed result on Back from a reopened build', async () => {
+    await submitNumber('Your guess', '150', 'Lock in my guess');
+    await saveAndReopenBuild();
+
+    await submitNumber('Result of try 1', '120', 'Back');
+    await pressButton(/^Sail Car, Built/);
+
+    expect(await screen.findByRole('img', { name: 'Try 1: 120 cm' })).toBeOnTheScreen();
+  });
+
+  it('refuses Save and names the cause while the guess is not a number', async () => {
+    await submitNumber('Your guess', 'very far', 'Save');
+
+    expect(screen.getByText('Type just the number of cm, like 12')).toBeOnTheScreen();
+    expect(screen.queryByText('Take these out of your Parts Box?')).toBeNull();
+  });
+
   it('charts offline results on a second device after reconnecting', async () => {
     act(() => phone.network.setOnline(false));
     await submitNumber('Your guess', '150', 'Lock in my guess');
@@ -128,6 +162,14 @@ describe('the subtraction offer', () => {
 
     expect(listPartRows()).toEqual(['Bottle cap ×2', 'Paper ×1']);
   });
+
+  if (Platform.OS === 'android') {
+    it('also follows the Android back button', async () => {
+      pressAndroidBack();
+
+      expect(await screen.findByText('Take these out of your Parts Box?')).toBeOnTheScreen();
+    });
+  }
 
   it('changes no part when it is declined', async () => {
     await pressButton('Save');

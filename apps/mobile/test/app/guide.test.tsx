@@ -1,8 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createId } from '../../src/account';
 import { HOLD_DURATION_MS } from '../../src/ui/hold-button';
 import { arrangeBuild } from '../support/arrangements';
-import { createSignedInPhone, launchApp, restartApp } from '../support/test-phone';
+import { arrangeAccount, createSignedInPhone, launchApp, restartApp } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
 import { confirmAdultStep, holdAdultButton, openLink, pressButton } from '../support/user-actions';
 
@@ -151,6 +152,26 @@ it('shows the picture of an unvisited step after a cold start with no network', 
   await pressButton('Next');
 
   expect(await screen.findByLabelText('Picture of step 2')).toBeOnTheScreen();
+});
+
+it('gives the quantity of each material when a substitute fills part of a requirement', async () => {
+  const phone = await createSignedInPhone(server);
+  const activeProjectId = createId();
+  await arrangeAccount(phone, async ({ api, store, startProject }) => {
+    const { id: catalogProjectId, materials } = await api.getCatalogProject('stick-bridge');
+    materials[0].allocations = [
+      { materialId: 'craft-stick', quantity: 4, note: null },
+      { materialId: 'pencil', quantity: 2, note: null },
+    ];
+    await startProject({ activeProjectId, projectId: createId(), catalogProjectId, materials });
+    store.updateActiveProject(activeProjectId, { currentStep: ADULT_STEP_INDEX });
+  });
+
+  await launchApp(phone, `kidsstem://guide/${activeProjectId}`);
+
+  expect(screen.getByText('Craft stick ×4')).toBeOnTheScreen();
+  expect(screen.getByText('Pencil ×2')).toBeOnTheScreen();
+  expect(screen.getByText('2 pencils instead of 2 craft sticks.')).toBeOnTheScreen();
 });
 
 it('reads the step aloud', async () => {

@@ -17,11 +17,14 @@ describe('My Projects after a cold start with no network', () => {
     await openTab('My Projects');
   });
 
-  it('resumes a project at its step', async () => {
-    await pressButton('Resume Cup Tower');
+  it.each(['Resume Cup Tower', 'Cup Tower, Step 3 of 6'])(
+    'resumes a project at its step on "%s"',
+    async (buttonName) => {
+      await pressButton(buttonName);
 
-    expect(await screen.findByText('Summary of step 3.')).toBeOnTheScreen();
-  });
+      expect(await screen.findByText('Summary of step 3.')).toBeOnTheScreen();
+    },
+  );
 
   it('abandons a project after a confirmation', async () => {
     await pressButton('Abandon Cup Tower');

@@ -1,22 +1,26 @@
 import { MAX_NOTE_LENGTH } from '@kids-stem/domain';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { ScreenHeader } from '../../ui/screen-header';
 import { TextField } from '../../ui/text-field';
+import { useHardwareBack } from '../../ui/use-hardware-back';
 import { HelpLinks } from '../guide/help-links';
 import { ChallengeSection } from '../learning/challenge-section';
+import type { MeasurementFormHandle } from '../learning/measurement-form';
 import { PhotoField } from '../photos/photo-field';
 import { useUpdateBuild, type Build } from '../projects/build';
 import { useShareBuild } from './use-share-build';
 
 interface BuildRecordProps extends Build {
-  header?: ReactNode;
+  header?: { title: string; subtitle: string };
   /** Shown before the photo, the note and the challenge. */
   introduction: ReactNode;
   /** Shown after them. */
   children: ReactNode;
+  /** Leaves the screen. Save and Back both call it once all typed text is stored. */
   onSave: () => void;
 }
 
@@ -31,6 +35,7 @@ export function BuildRecord({
 }: BuildRecordProps): ReactElement {
   const updateBuild = useUpdateBuild(activeProject.id);
   const shareBuild = useShareBuild();
+  const formRef = useRef<MeasurementFormHandle>(null);
   // Null until the user types, so that a note from another device still appears.
   const [noteText, setNoteText] = useState<string | null>(null);
   const isNoteTooLong = noteText !== null && exceedsNoteLimit(noteText);
@@ -45,13 +50,17 @@ export function BuildRecord({
   }
 
   function saveRecord(): void {
-    if (noteText === null || saveNote(noteText)) onSave();
+    const isNoteStored = noteText === null || saveNote(noteText);
+    const isMeasurementStored = formRef.current?.submitPendingText() ?? true;
+    if (isNoteStored && isMeasurementStored) onSave();
   }
+
+  useHardwareBack(saveRecord);
 
   return (
     <Screen
       gap={12}
-      header={header}
+      header={header && <ScreenHeader {...header} onBack={saveRecord} />}
       footer={
         <Row gap={12}>
           <Column fill>
@@ -92,7 +101,7 @@ export function BuildRecord({
           />
         </Column>
       </Row>
-      <ChallengeSection activeProject={activeProject} project={project} />
+      <ChallengeSection activeProject={activeProject} project={project} formRef={formRef} />
       {children}
       <HelpLinks troubleshooting={project.troubleshooting} />
     </Screen>

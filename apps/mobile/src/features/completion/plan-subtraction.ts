@@ -4,21 +4,17 @@ import {
   type Part,
   type ProjectMaterial,
 } from '@kids-stem/domain';
+import { listUsages } from '../projects/substitutes';
 
 export interface Subtraction {
   part: Part;
   usedQuantity: number;
 }
 
-/** Returns the units that a build used by material id. A missing unit counts as the listed material. */
+/** Returns the units that a build used by material id. */
 function countUsedUnits(materials: ProjectMaterial[]): Map<string, number> {
-  const usages = materials.flatMap(({ materialId, quantity, ownedQuantity, allocations }) =>
-    materialId === null
-      ? allocations
-      : [...allocations, { materialId, quantity: quantity - ownedQuantity }],
-  );
   const quantitiesByMaterialId = new Map<string, number>();
-  for (const { materialId, quantity } of usages) {
+  for (const { materialId, quantity } of materials.flatMap(listUsages)) {
     quantitiesByMaterialId.set(
       materialId,
       (quantitiesByMaterialId.get(materialId) ?? 0) + quantity,

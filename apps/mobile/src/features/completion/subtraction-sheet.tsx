@@ -35,8 +35,7 @@ export function SubtractionSheet({
       // Resolve the offer first, so that an interrupted edit cannot subtract twice.
       store.updateActiveProject(activeProjectId, { isSubtractionResolved: true });
       for (const { part, usedQuantity } of acceptedSubtractions) {
-        if (usedQuantity === part.quantity) store.deletePart(part.id);
-        else store.updatePart(part.id, { quantity: part.quantity - usedQuantity });
+        store.setPartQuantity(part.id, part.quantity - usedQuantity);
       }
     });
     if (isStored) onResolved();

@@ -6,7 +6,7 @@ import {
 } from '@kids-stem/domain';
 import { capitalizeText } from '../../ui/format-text';
 import { getMaterialName, getToolName } from '../materials/material-text';
-import { listSubstituteNotes } from '../projects/substitutes';
+import { listSubstituteNotes, listUsages, type MaterialUsage } from '../projects/substitutes';
 
 export interface StepProps {
   project: Project;
@@ -26,16 +26,24 @@ function findProjectMaterial(project: Project, materialId: string): ProjectMater
   return project.materials.find((material) => material.materialId === materialId);
 }
 
+/** A step that uses only part of a mixed requirement keeps the listed material. */
+function applySubstitutes(project: Project, part: MaterialUsage): MaterialUsage[] {
+  const material = findProjectMaterial(project, part.materialId);
+  if (!material) return [part];
+  const usages = listUsages(material);
+  if (usages.length === 1) return usages.map(({ materialId }) => ({ ...part, materialId }));
+  return part.quantity === material.quantity ? usages : [part];
+}
+
 /** Returns the step's parts, as the substitutes that the family chose, and then its tools. */
 export function listSupplies({ project, step }: StepProps): Supply[] {
-  const parts = step.parts.map(({ materialId, quantity }) => {
-    const id = findProjectMaterial(project, materialId)?.allocations[0]?.materialId ?? materialId;
-    return {
-      id,
-      name: getMaterialName(id),
-      quantity: isBulkMaterial(id) && quantity === 1 ? null : quantity,
-    };
-  });
+  const parts = step.parts
+    .flatMap((part) => applySubstitutes(project, part))
+    .map(({ materialId, quantity }) => ({
+      id: materialId,
+      name: getMaterialName(materialId),
+      quantity: isBulkMaterial(materialId) && quantity === 1 ? null : quantity,
+    }));
   const tools = step.toolIds.map((id) => ({
     id,
     name: getToolName(id),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Column } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
+import { useIsCompact } from '../../ui/use-is-compact';
 import { StepText } from './step-text';
 
 interface StepInstructionProps {
@@ -17,6 +18,7 @@ export function StepInstruction({
   title,
   text,
 }: StepInstructionProps): ReactElement {
+  const isCompact = useIsCompact();
   const progressText = `Step ${stepNumber} of ${stepCount}`;
   return (
     <Column gap={4}>
@@ -25,7 +27,7 @@ export function StepInstruction({
           {progressText.toUpperCase()}
         </Text>
       </View>
-      <Heading variant="title">{title}</Heading>
+      <Heading variant={isCompact ? 'heading' : 'title'}>{title}</Heading>
       <StepText text={text} variant="guide" />
     </Column>
   );

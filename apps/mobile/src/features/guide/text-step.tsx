@@ -40,7 +40,7 @@ export function TextStep({ project, step }: StepProps): ReactElement {
               of {project.steps.length} steps
             </Text>
           </Row>
-          <Heading variant="title">{step.title}</Heading>
+          <Heading variant={isCompact ? 'heading' : 'title'}>{step.title}</Heading>
           <StepText text={step.text} variant={isCompact ? 'guide' : 'guideLarge'} />
         </View>
       </CautionLayout>

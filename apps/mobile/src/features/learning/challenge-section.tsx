@@ -1,6 +1,6 @@
 import { MAX_MEASUREMENT_COUNT, type Challenge } from '@kids-stem/domain';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Panel } from '../../ui/panel';
@@ -8,11 +8,20 @@ import { Heading, Text } from '../../ui/text';
 import { TextButton } from '../../ui/text-button';
 import { ReadAloudButton } from '../guide/read-aloud-button';
 import { useUpdateBuild, type Build } from '../projects/build';
-import { MeasurementForm } from './measurement-form';
+import { MeasurementForm, type MeasurementFormHandle } from './measurement-form';
 import { ResultChart } from './result-chart';
 
+interface ChallengeSectionProps extends Build {
+  /** Refers to the open form, for the guess or for a result. */
+  formRef: Ref<MeasurementFormHandle>;
+}
+
 /** Guess, test, change one thing and test again. The explanation follows the guess or a skip. */
-export function ChallengeSection({ activeProject, project }: Build): ReactElement {
+export function ChallengeSection({
+  activeProject,
+  project,
+  formRef,
+}: ChallengeSectionProps): ReactElement {
   const updateBuild = useUpdateBuild(activeProject.id);
   const { predictedValue, measurements } = activeProject;
   const { challenge } = project;
@@ -21,8 +30,10 @@ export function ChallengeSection({ activeProject, project }: Build): ReactElemen
   // Two tries make a comparison. The form opens for a further one only on request.
   const [isFormOpen, setIsFormOpen] = useState(measurements.length < 2);
 
-  function addMeasurement(value: number): void {
-    if (updateBuild({ measurements: [...measurements, value] })) setIsFormOpen(tryNumber < 2);
+  function addMeasurement(value: number): boolean {
+    const isStored = updateBuild({ measurements: [...measurements, value] });
+    if (isStored) setIsFormOpen(tryNumber < 2);
+    return isStored;
   }
 
   function undoLastEntry(): void {
@@ -45,6 +56,7 @@ export function ChallengeSection({ activeProject, project }: Build): ReactElemen
         />
         {isFormOpen && !hasStarted && (
           <MeasurementForm
+            ref={formRef}
             label="Your guess"
             submitLabel="Lock in my guess"
             unit={challenge.unit}
@@ -56,6 +68,7 @@ export function ChallengeSection({ activeProject, project }: Build): ReactElemen
             <TryInstruction challenge={challenge} tryNumber={tryNumber} />
             <MeasurementForm
               key={tryNumber}
+              ref={formRef}
               label={`Result of try ${tryNumber}`}
               submitLabel="Add to the chart"
               unit={challenge.unit}

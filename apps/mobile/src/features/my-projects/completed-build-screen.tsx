@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/button';
-import { ScreenHeader } from '../../ui/screen-header';
 import { useGoBack } from '../../ui/use-go-back';
 import { BuildRecord } from '../completion/build-record';
 import { NotFoundScreen } from '../navigation/not-found-screen';
@@ -18,7 +17,7 @@ export function CompletedBuildScreen(): ReactElement {
   return (
     <BuildRecord
       {...build}
-      header={<ScreenHeader title={project.title} subtitle={formatCompletionDate(activeProject)} />}
+      header={{ title: project.title, subtitle: formatCompletionDate(activeProject) }}
       introduction={<BuildPicture {...build} />}
       onSave={goBack}
     >

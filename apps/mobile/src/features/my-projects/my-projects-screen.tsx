@@ -2,7 +2,7 @@ import type { ActiveProject } from '@kids-stem/domain';
 import { router } from 'expo-router';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState, type ReactElement } from 'react';
-import { useActiveProjects } from '../../account';
+import { useAccount, useActiveProjects } from '../../account';
 import { Button } from '../../ui/button';
 import { formatCount } from '../../ui/format-text';
 import { ListScreen } from '../../ui/list-screen';
@@ -36,6 +36,7 @@ const EMPTY_STATE_BY_TAB = {
 } as const;
 
 export function MyProjectsScreen(): ReactElement {
+  const { sync } = useAccount();
   const activeProjects = useActiveProjects();
   const [tab, setTab] = useState<ProjectTab>('active');
   const [areAbandonedShown, setAreAbandonedShown] = useState(false);
@@ -56,6 +57,8 @@ export function MyProjectsScreen(): ReactElement {
         </>
       }
       data={areAbandonedShown ? [...tabProjects, ...abandonedProjects] : tabProjects}
+      filterKey={tab}
+      onRefresh={() => sync.syncNow()}
       keyExtractor={({ id }) => id}
       renderItem={(activeProject) => <BuildCard activeProject={activeProject} />}
       listHeader={tab === 'completed' && tabProjects.length > 0 && <BadgeShelf />}

@@ -8,8 +8,9 @@ import { IconButton } from '../../ui/icon-button';
 import { Divider, Row } from '../../ui/layout';
 import { ConfirmationSheet } from '../../ui/sheet';
 import { Tag } from '../../ui/tag';
+import { Touchable } from '../../ui/touchable';
 import { useUpdateBuild, type Build } from '../projects/build';
-import { ProjectProgress } from '../projects/project-progress';
+import { formatStepProgress, ProjectProgress } from '../projects/project-progress';
 import { useSyncTag } from '../sync-status/use-sync-tag';
 import { DeleteBuildSheet } from './delete-build-sheet';
 
@@ -31,16 +32,21 @@ export function UnfinishedBuildCard({ activeProject, project }: Build): ReactEle
 
   return (
     <Card padding={12}>
-      <Row>
-        <ProjectProgress activeProject={activeProject} project={project} />
-      </Row>
+      <Touchable
+        label={`${project.title}, ${formatStepProgress({ activeProject, project })}`}
+        onPress={resumeBuild}
+      >
+        <Row>
+          <ProjectProgress activeProject={activeProject} project={project} />
+        </Row>
+      </Touchable>
       {syncTag && (
         <Row>
           <Tag {...syncTag} />
         </Row>
       )}
       <Divider />
-      <Row>
+      <Row gap={0}>
         <Row fill wrap>
           <Chip
             variant="tinted"

@@ -5,9 +5,11 @@ import { capitalizeText } from '../../ui/format-text';
 import { Column, Row } from '../../ui/layout';
 import { MaterialPicture } from '../../ui/material-picture';
 import { Heading, Text } from '../../ui/text';
+import { useIsCompact } from '../../ui/use-is-compact';
 import { getToolName } from '../materials/material-text';
 
 export function ToolList({ toolIds }: { toolIds: string[] }): ReactElement | null {
+  const isCompact = useIsCompact();
   if (toolIds.length === 0) return null;
   return (
     <Column gap={12}>
@@ -15,7 +17,7 @@ export function ToolList({ toolIds }: { toolIds: string[] }): ReactElement | nul
       <Card padding={12}>
         <Row gap={12} wrap>
           {toolIds.map((toolId) => (
-            <View key={toolId} style={styles.tool}>
+            <View key={toolId} style={[styles.tool, { minWidth: isCompact ? '100%' : '46%' }]}>
               <MaterialPicture materialId={toolId} size={44} />
               <Text variant="bodyStrong">{capitalizeText(getToolName(toolId))}</Text>
             </View>
@@ -27,5 +29,5 @@ export function ToolList({ toolIds }: { toolIds: string[] }): ReactElement | nul
 }
 
 const styles = StyleSheet.create({
-  tool: { minWidth: '46%', maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8 },
+  tool: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8 },
 });
