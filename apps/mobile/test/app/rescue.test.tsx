@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { arrangeSecondPhone } from '../support/arrangements';
 import { arrangeAccount, createSignedInPhone, launchApp, restartApp } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
@@ -35,11 +35,15 @@ async function startRescue(toyName = 'RC monster truck') {
   await screen.findByText('Safety check first');
 }
 
-/** Ticks the three checks, and answers "No" to every question that `answersByQuestion` omits. */
-async function completeHazardCheck(answersByQuestion = {}) {
+async function openStopQuestions() {
   for (const name of [/^Button cells/, /^Magnets/, /^Springs/])
     await pressControl('checkbox', name);
   await pressButton('Continue');
+}
+
+/** Ticks the three checks, and answers "No" to every question that `answersByQuestion` omits. */
+async function completeHazardCheck(answersByQuestion = {}) {
+  await openStopQuestions();
   screen.getAllByRole('radio', { name: 'No' }).forEach((radio) => fireEvent.press(radio));
   for (const [question, name] of Object.entries(answersByQuestion)) {
     fireEvent.press(within(screen.getByLabelText(question)).getByRole('radio', { name }));
@@ -128,6 +132,45 @@ it('leads from a disassembly step to the decision on "Stop here and decide"', as
   await pressButton('Stop here and decide');
 
   expect(screen.getByText('What will you do?')).toBeOnTheScreen();
+});
+
+it('downloads the picture of a later step before it is shown', async () => {
+  await openFirstStep();
+
+  await waitFor(() =>
+    expect(phone.imageStores.listImageKeys(phone.userId)).toContain(
+      'catalog/toys/remote-control-car/step-2.webp',
+    ),
+  );
+});
+
+it('returns from the decision to the same disassembly step', async () => {
+  await openFirstStep();
+  await confirmAdultStep();
+  await pressButton('Stop here and decide');
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Step 2 of 2')).toBeOnTheScreen();
+});
+
+it('leads from a disassembly step to the list on Close', async () => {
+  await openFirstStep();
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Past rescues')).toBeOnTheScreen();
+});
+
+it('keeps the answers to the stop questions after Back', async () => {
+  await startRescue();
+  await openStopQuestions();
+  fireEvent.press(screen.getAllByRole('radio', { name: 'No' })[0]);
+
+  await pressButton('Back');
+  await pressButton('Continue');
+
+  expect(screen.getByText('6 questions to go')).toBeOnTheScreen();
 });
 
 it('selects the toy type that the name suggests', async () => {

@@ -1,3 +1,4 @@
+import { formatCoverImageKey } from '@kids-stem/domain';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Blocks from 'lucide-react-native/icons/blocks';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
@@ -7,13 +8,13 @@ import { useState, type ReactElement } from 'react';
 import { BulletList } from '../../ui/bullet-list';
 import { Button } from '../../ui/button';
 import { IconTile } from '../../ui/icon';
-import { Illustration } from '../../ui/illustration';
 import { Column } from '../../ui/layout';
 import { OptionCard } from '../../ui/option-card';
 import { Panel } from '../../ui/panel';
 import { PictureFrame } from '../../ui/picture-frame';
 import { TitledText } from '../../ui/titled-text';
 import { useIsTextLarge } from '../../ui/use-is-text-large';
+import { StoredImage } from '../photos/stored-image';
 import { RescuePage, type RescueProps } from './rescue-page';
 import { DECISION_LABELS, STOP_CONDITION_TEXT } from './rescue-text';
 import { useRescueRequest } from './use-rescues';
@@ -80,7 +81,7 @@ export function DecisionPage({ rescue, onBack, onNext }: DecisionPageProps): Rea
         <StopPanel rescue={rescue} />
       ) : (
         <PictureFrame color="pictureYellow" radius="hero" flexGrow={1} maxHeight={260}>
-          <Illustration name="broken-toy" />
+          <StoredImage imageKey={formatCoverImageKey('toys', rescue.toyType)} />
         </PictureFrame>
       )}
       <Column gap={12} role="radiogroup">

@@ -1,11 +1,13 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useAccount } from '../../account';
 import { useServices } from '../../platform/services-context';
 import { Button } from '../../ui/button';
 import { Callout } from '../../ui/callout';
 import { HoldButton } from '../../ui/hold-button';
 import { Panel } from '../../ui/panel';
+import { CloseButton } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
 import { TextButton } from '../../ui/text-button';
 import { CautionLayout } from '../guide/caution-layout';
@@ -15,26 +17,39 @@ import { GuidanceDisclaimer } from '../information/guidance-disclaimer';
 import { ToolList } from '../projects/tool-list';
 import { RescuePage, type RescueProps } from './rescue-page';
 
-interface DisassemblyPagesProps extends RescueProps {
+interface PageProps extends RescueProps {
   onBack: () => void;
   onNext: () => void;
 }
 
+interface DisassemblyPagesProps extends PageProps {
+  /** 0 for the preparation page. */
+  stepNumber: number;
+  onStepChange: (stepNumber: number) => void;
+}
+
 /** The preparation page, and then one page with an adult hold for each step. */
-export function DisassemblyPages({ rescue, onBack, onNext }: DisassemblyPagesProps): ReactElement {
+export function DisassemblyPages({
+  rescue,
+  stepNumber,
+  onStepChange,
+  onBack,
+  onNext,
+}: DisassemblyPagesProps): ReactElement {
+  const { images } = useAccount();
   const { device } = useServices();
-  const [stepNumber, setStepNumber] = useState(0);
   const stepCount = rescue.stepDetails.length;
   const step = rescue.stepDetails[stepNumber - 1];
 
   useEffect(() => device.keepScreenAwake(), [device]);
+  useEffect(() => void images.prefetchStepImages(rescue.stepDetails), [images, rescue.stepDetails]);
 
   if (!step)
     return (
       <PreparationPage
         rescue={rescue}
         onBack={onBack}
-        onNext={() => setStepNumber(1)}
+        onNext={() => onStepChange(1)}
         onSkip={onNext}
       />
     );
@@ -43,10 +58,11 @@ export function DisassemblyPages({ rescue, onBack, onNext }: DisassemblyPagesPro
       key={stepNumber}
       rescue={rescue}
       title="Open it up"
-      onBack={() => setStepNumber(stepNumber - 1)}
+      action={<CloseButton />}
+      onBack={() => onStepChange(stepNumber - 1)}
       footer={
         <HoldButton
-          onConfirm={stepNumber === stepCount ? onNext : () => setStepNumber(stepNumber + 1)}
+          onConfirm={stepNumber === stepCount ? onNext : () => onStepChange(stepNumber + 1)}
         />
       }
     >
@@ -74,7 +90,7 @@ function PreparationPage({
   onBack,
   onNext,
   onSkip,
-}: DisassemblyPagesProps & { onSkip: () => void }): ReactElement {
+}: PageProps & { onSkip: () => void }): ReactElement {
   const simplestFix = rescue.symptoms.find(({ id }) => id === rescue.symptom)?.fixes[0];
   return (
     <RescuePage

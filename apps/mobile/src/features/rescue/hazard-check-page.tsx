@@ -15,7 +15,7 @@ import { useSelection } from '../../ui/use-selection';
 import { GuidanceDisclaimer } from '../information/guidance-disclaimer';
 import { MissingPartAlert } from './missing-part-alert';
 import { RescuePage, type RescueProps } from './rescue-page';
-import { StopQuestionsPage } from './stop-questions-page';
+import { StopQuestionsPage, type Answers } from './stop-questions-page';
 
 /** In the order of the first entries of a ToyRescue's `hazards`, which start with these titles. */
 const REQUIRED_CHECKS = [
@@ -27,11 +27,19 @@ const REQUIRED_CHECKS = [
 export function HazardCheckPage({ rescue }: RescueProps): ReactElement {
   const [checkedTitles, toggleCheck] = useSelection<string>();
   const [areQuestionsShown, setAreQuestionsShown] = useState(false);
+  const [answers, setAnswers] = useState<Answers>({});
   const remainingCount = REQUIRED_CHECKS.length - checkedTitles.length;
   const otherHazards = rescue.hazards.slice(REQUIRED_CHECKS.length);
 
   if (areQuestionsShown)
-    return <StopQuestionsPage rescue={rescue} onBack={() => setAreQuestionsShown(false)} />;
+    return (
+      <StopQuestionsPage
+        rescue={rescue}
+        answers={answers}
+        onChange={setAnswers}
+        onBack={() => setAreQuestionsShown(false)}
+      />
+    );
   return (
     <RescuePage
       rescue={rescue}

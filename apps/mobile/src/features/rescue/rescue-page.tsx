@@ -13,6 +13,8 @@ export interface RescueProps {
 
 interface RescuePageProps extends RescueProps {
   title: string;
+  /** Shown at the end of the header. */
+  action?: ReactNode;
   /** Shows the previous page of the rescue. The default leaves the rescue. */
   onBack?: () => void;
   /** The failure of the footer's action. */
@@ -25,6 +27,7 @@ interface RescuePageProps extends RescueProps {
 export function RescuePage({
   rescue,
   title,
+  action,
   onBack,
   errorText = null,
   footer,
@@ -41,6 +44,7 @@ export function RescuePage({
         <ScreenHeader
           title={title}
           subtitle={`${rescue.toyName} · for grown-ups`}
+          action={action}
           onBack={onBack}
         />
       }

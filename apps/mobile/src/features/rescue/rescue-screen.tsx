@@ -35,6 +35,7 @@ function CheckedRescue({ rescue }: RescueProps): ReactElement {
   const [stage, setStage] = useState<RescueStage>(
     rescue.decision === 'undecided' ? 'symptom' : 'outcome',
   );
+  const [stepNumber, setStepNumber] = useState(0);
   const canOpenToy = rescue.stopConditions.length === 0;
 
   if (stage === 'outcome' && rescue.decision !== 'undecided') {
@@ -47,6 +48,8 @@ function CheckedRescue({ rescue }: RescueProps): ReactElement {
     return (
       <DisassemblyPages
         rescue={rescue}
+        stepNumber={stepNumber}
+        onStepChange={setStepNumber}
         onBack={() => setStage('symptom')}
         onNext={() => setStage('decision')}
       />

@@ -1,5 +1,5 @@
 import { stopConditionSchema, type StopCondition } from '@kids-stem/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ChoiceGroup } from '../../ui/choice-group';
@@ -11,14 +11,21 @@ import { useRescueRequest } from './use-rescues';
 
 const ANSWER_LABELS = { no: 'No', unsure: 'Not sure', yes: 'Yes' };
 
-type Answers = Partial<Record<StopCondition, keyof typeof ANSWER_LABELS>>;
+export type Answers = Partial<Record<StopCondition, keyof typeof ANSWER_LABELS>>;
+
+interface StopQuestionsPageProps extends RescueProps {
+  answers: Answers;
+  onChange: (answers: Answers) => void;
+  onBack: () => void;
+}
 
 export function StopQuestionsPage({
   rescue,
+  answers,
+  onChange,
   onBack,
-}: RescueProps & { onBack: () => void }): ReactElement {
+}: StopQuestionsPageProps): ReactElement {
   const { sendRequest, errorText } = useRescueRequest();
-  const [answers, setAnswers] = useState<Answers>({});
   const remainingCount = stopConditionSchema.options.length - Object.keys(answers).length;
 
   function submitAnswers(): Promise<boolean> {
@@ -56,9 +63,7 @@ export function StopQuestionsPage({
             labelVariant="bodyStrong"
             labelsByValue={ANSWER_LABELS}
             selectedValue={answers[condition]}
-            onSelect={(answer) =>
-              setAnswers((previousAnswers) => ({ ...previousAnswers, [condition]: answer }))
-            }
+            onSelect={(answer) => onChange({ ...answers, [condition]: answer })}
           />
         </Card>
       ))}
