@@ -97,6 +97,31 @@ it('restores a removed item with Undo', async () => {
   expect(listButtonLabels(/^Remove /)).toEqual(['Remove cork', 'Remove straw']);
 });
 
+it.each(['Dismiss message', 'Find projects'])(
+  'withdraws the Undo of a removal on "%s"',
+  async (buttonName) => {
+    await scanItems({ cork: 2, straw: 3 });
+    await pressButton('Remove cork');
+
+    await pressButton(buttonName);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  },
+);
+
+it('reverts the last tap in the picture grid with Undo', async () => {
+  await scanItems({ straw: 3 });
+  await pressButton('Add something we missed');
+  await pressButton('Add straw');
+  await pressButton('Add paper');
+
+  await pressButton('Undo');
+  await pressButton('Done');
+
+  expect(listButtonLabels(/^Remove /)).toEqual(['Remove straw']);
+  expect(screen.getByLabelText('Quantity: straw')).toHaveDisplayValue('4');
+});
+
 it('keeps the typed text and names the limit for an invalid quantity', async () => {
   await scanItems({ cork: 2 });
 
@@ -118,6 +143,28 @@ it('warns about a typed banned item', async () => {
   await addTypedItem('CR2032');
 
   expect(await screen.findByText('Not for building')).toBeOnTheScreen();
+});
+
+describe('the link from Home to a confirmed scan', () => {
+  beforeEach(() => scanItems({ cork: 2 }));
+
+  it('is shown when an item was not saved', async () => {
+    await pressControl('switch', 'Save to Parts Box: cork');
+    await pressButton('Find projects');
+
+    await restartApp(phone);
+
+    expect(screen.getByText('Open your last scan')).toBeOnTheScreen();
+  });
+
+  it('is absent when the only unsaved item is banned', async () => {
+    await addTypedItem('CR2032');
+    await pressButton('Find projects');
+
+    await restartApp(phone);
+
+    expect(screen.queryByText('Open your last scan')).toBeNull();
+  });
 });
 
 describe('saving to the Parts Box', () => {

@@ -1,13 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { arrangeParts } from '../support/arrangements';
 import { createSignedInPhone, launchApp, restartApp } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
 import {
+  confirmAdultStep,
   listButtonLabels,
   openTab,
   pressButton,
   pressButtonRepeatedly,
   pressControl,
+  spyOnScrolling,
 } from '../support/user-actions';
 
 const SEVEN_MATCH_PARTS = {
@@ -67,6 +69,39 @@ it('shows the empty message with a suggested material when nothing fits', async 
   expect(screen.getByText(/^Look for /)).toBeOnTheScreen();
 });
 
+it('adds the suggested material from its card', async () => {
+  await openIdeas({ paper: 1 });
+
+  await pressButton(/^Look for /);
+  await pressButton('Done');
+
+  expect(await screen.findByText('Ready now')).toBeOnTheScreen();
+});
+
+describe('changing a filter', () => {
+  beforeEach(async () => {
+    await openIdeas(SEVEN_MATCH_PARTS);
+    await screen.findByText('2 more with Pro');
+    await pressButton('Any time');
+  });
+
+  it('shows a spinner until the response arrives', async () => {
+    phone.network.stallRequests('/v1/match-projects');
+
+    await pressControl('radio', 'Up to 15 min');
+
+    expect(await screen.findByLabelText('Updating projects')).toBeOnTheScreen();
+  });
+
+  it('scrolls to the first match', async () => {
+    const scrollTo = spyOnScrolling();
+
+    await pressControl('radio', 'Up to 15 min');
+
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
+  });
+});
+
 it('offers the picture grid for an empty Parts Box', async () => {
   await openIdeas({});
 
@@ -105,6 +140,21 @@ describe('Project Detail', () => {
     expect(await screen.findByText('Adult needed')).toBeOnTheScreen();
     expect(screen.getByText('Safety notes')).toBeOnTheScreen();
     expect(screen.getByText(/do not replace adult supervision/)).toBeOnTheScreen();
+  });
+
+  it('shows a subtracted material as missing on "Build it again"', async () => {
+    await pressButton('Start project');
+    for (let tickCount = 0; tickCount < 4; tickCount++) await pressButton('Next');
+    await confirmAdultStep();
+    for (const name of ['Finish', 'Save', 'Yes, we used them']) await pressButton(name);
+    await openTab('My Projects');
+    await openTab('Completed');
+    await waitFor(() => expect(screen.queryByText('Waiting to sync')).toBeNull());
+
+    await pressButton(/^Straw Pan Flute, Built/);
+    await pressButton('Build it again');
+
+    expect(await screen.findByText('Need 3')).toBeOnTheScreen();
   });
 
   it('creates one record for three fast taps on Start project', async () => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { arrangeParts, arrangeSecondPhone, buildFillerParts } from '../support/arrangements';
 import { createSignedInPhone, launchApp, restartApp } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
@@ -10,6 +10,8 @@ import {
   pressButton,
   pressButtonRepeatedly,
   pressControl,
+  refreshList,
+  spyOnScrolling,
 } from '../support/user-actions';
 
 const server = setUpTestServer();
@@ -114,12 +116,67 @@ it.each([
   expect(listPartRows()).toEqual([expectedRow]);
 });
 
+it('shows an added part that the previous search would hide', async () => {
+  await openPartsBox({ cork: 2 });
+  await enterText('Search your parts', 'cork');
+
+  await pressButton('Add parts');
+  await pressButton('Add straw');
+  await pressButton('Done');
+
+  expect(listPartRows()).toEqual(['Cork ×2', 'Straw ×1']);
+});
+
 it('filters by category', async () => {
   await openPartsBox({ 'cardboard tube': 2, straw: 3 });
 
   await pressControl('radio', 'Craft');
 
   expect(listPartRows()).toEqual(['Straw ×3']);
+});
+
+describe('Undo in the picture grid', () => {
+  it('reverts taps in reverse order, and deletes only a part that a tap created', async () => {
+    await openPartsBox({ straw: 3 });
+    await pressButton('Add parts');
+    for (const name of ['Add straw', 'Add straw', 'Add paper']) await pressButton(name);
+
+    await pressButton('Undo');
+    await pressButton('Undo');
+    await pressButton('Done');
+
+    expect(listPartRows()).toEqual(['Straw ×4']);
+  });
+
+  it('restores the previous quantity when the sum was capped at 999', async () => {
+    await openPartsBox({ straw: 990 });
+    await pressButton('Add parts');
+    await enterText('Search or type a name', '50 straws');
+    await pressButton('Add straw');
+
+    await pressButton('Undo');
+    await pressButton('Done');
+
+    expect(listPartRows()).toEqual(['Straw ×990']);
+  });
+});
+
+it('shows a part from a second device after pull-to-refresh', async () => {
+  await openPartsBox({ cork: 2 });
+  await arrangeParts(await createSignedInPhone(server, { email: phone.email }), { straw: 3 });
+
+  await refreshList();
+
+  expect(listPartRows()).toEqual(['Cork ×2', 'Straw ×3']);
+});
+
+it('scrolls to the top when the selected tab is pressed', async () => {
+  await openPartsBox(buildFillerParts(20));
+  const scrollTo = spyOnScrolling();
+
+  await openTab('Parts Box');
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 })));
 });
 
 describe('editing a part', () => {
@@ -158,6 +215,15 @@ describe('editing a part', () => {
 
     await pressButton('Back');
     await pressButton('Leave');
+
+    expect(listPartRows()).toEqual(['Cork ×2', 'Straw ×3']);
+  });
+
+  it('leaves without a confirmation after an edit was reversed', async () => {
+    await pressButton('More: cork');
+    await pressButton('Fewer: cork');
+
+    await pressButton('Back');
 
     expect(listPartRows()).toEqual(['Cork ×2', 'Straw ×3']);
   });

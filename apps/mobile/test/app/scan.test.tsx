@@ -200,6 +200,25 @@ it('shows "Needs a connection" when offline', async () => {
   expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
 });
 
+it('reveals each further box of an item separately, with a haptic', async () => {
+  const boundingBoxes = [0.1, 0.4, 0.7].map((x) => ({ x, y: 0.4, width: 0.2, height: 0.2 }));
+  await server.control.setRecognizer('sample', [
+    {
+      name: 'cork',
+      materialId: 'cork',
+      category: 'household',
+      quantity: 3,
+      confidence: 0.9,
+      boundingBoxes,
+    },
+  ]);
+
+  await takePhoto();
+
+  expect(await screen.findByText(/^3 pieces/)).toBeOnTheScreen();
+  expect(phone.device.playedHaptics).toEqual(['tap', 'tap']);
+});
+
 it('offers a screen reader one box for each detected item', async () => {
   await takePhoto();
   await screen.findByText('We spotted 5 things');

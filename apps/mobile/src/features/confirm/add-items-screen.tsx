@@ -4,7 +4,7 @@ import { formatCount } from '../../ui/format-text';
 import { ScreenHeader } from '../../ui/screen-header';
 import { useShowToast } from '../../ui/toast';
 import { useGoBack } from '../../ui/use-go-back';
-import { MaterialPicker, type PickedItem } from '../materials/material-picker';
+import { MaterialPicker, type PickedItem, type PickResult } from '../materials/material-picker';
 import { addItem } from './confirm-draft';
 import { useConfirmDraft } from './use-confirm-draft';
 
@@ -13,12 +13,16 @@ export function AddItemsScreen(): ReactElement {
   const showToast = useShowToast();
   const goBack = useGoBack();
 
-  function addPickedItem(item: PickedItem): boolean {
+  function addPickedItem(item: PickedItem): PickResult {
     if (addItem(draft.items, item).length > MAX_MATCH_ITEM_COUNT) {
       showToast({ text: `A list holds up to ${MAX_MATCH_ITEM_COUNT} things. Remove one first.` });
-      return false;
+      return { isAccepted: false };
     }
-    return editItems((items) => addItem(items, item));
+    const previousItems = draft.items;
+    return {
+      isAccepted: editItems((items) => addItem(items, item)),
+      revertPick: () => editItems(() => previousItems),
+    };
   }
 
   return (

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ScreenHeader } from '../../ui/screen-header';
 import { useGoBack } from '../../ui/use-go-back';
-import { MaterialPicker, type PickedItem } from '../materials/material-picker';
+import { MaterialPicker, type PickedItem, type PickResult } from '../materials/material-picker';
 import { NotFoundScreen } from '../navigation/not-found-screen';
 import { correctItem, updateItem } from './confirm-draft';
 import { useConfirmDraft } from './use-confirm-draft';
@@ -15,13 +15,13 @@ export function ChangeItemScreen(): ReactElement {
   const [item] = useState(() => draft.items.find(({ id }) => id === itemId));
   if (!item) return <NotFoundScreen />;
 
-  function replaceItem(pickedItem: PickedItem): boolean {
+  function replaceItem(pickedItem: PickedItem): PickResult {
     const changes = pickedItem.hasQuantity ? { quantity: pickedItem.quantity } : {};
     const isReplaced = editItems((items) =>
       correctItem(updateItem(items, itemId, changes), itemId, pickedItem),
     );
     if (isReplaced) goBack();
-    return isReplaced;
+    return { isAccepted: isReplaced };
   }
 
   return (

@@ -12,6 +12,7 @@ import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { StateMessage } from '../../ui/state-message';
 import { createStylesHook } from '../../ui/theme';
+import { useHideToastOnBlur } from '../../ui/toast';
 import { radii } from '../../ui/tokens';
 import { useLocalEdit } from '../../ui/use-local-edit';
 import { PartLimitSheet } from '../materials/part-limit-sheet';
@@ -21,7 +22,7 @@ import { DraftItemCard } from './draft-item-card';
 import { saveDraft } from './save-draft';
 import { ScanPhoto } from './scan-photo';
 import { useConfirmDraft } from './use-confirm-draft';
-import { useRevealedCount } from './use-revealed-count';
+import { countBoxes, useRevealedItems } from './use-revealed-items';
 
 const SCROLL_MARGIN = 8;
 
@@ -37,7 +38,8 @@ export function ConfirmScreen(): ReactElement {
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
   const [unsavedNames, setUnsavedNames] = useState<string[]>([]);
   const scannedItems = items.filter(({ source }) => source === 'scan');
-  const revealedCount = useRevealedCount(scannedItems.length);
+  const revealedItems = useRevealedItems(scannedItems);
+  useHideToastOnBlur();
 
   function scrollToItem(itemId: string): void {
     setSelectedItemId(itemId);
@@ -60,11 +62,11 @@ export function ConfirmScreen(): ReactElement {
       header={
         <ScreenHeader
           title={
-            revealedCount > 0
-              ? `We spotted ${formatCount(revealedCount, 'thing')}`
+            revealedItems.length > 0
+              ? `We spotted ${formatCount(revealedItems.length, 'thing')}`
               : 'Your materials'
           }
-          subtitle={items.length > 0 ? 'Tap one to change it' : undefined}
+          subtitle={items.length > 0 ? formatSubtitle(countBoxes(revealedItems)) : undefined}
         />
       }
       footer={
@@ -77,11 +79,7 @@ export function ConfirmScreen(): ReactElement {
       }
     >
       {imageKey !== null && (
-        <ScanPhoto
-          imageKey={imageKey}
-          items={scannedItems.slice(0, revealedCount)}
-          onSelectItem={scrollToItem}
-        />
+        <ScanPhoto imageKey={imageKey} items={revealedItems} onSelectItem={scrollToItem} />
       )}
       {photoIssue !== null && <PhotoAdvice photoIssue={photoIssue} />}
       {items.length === 0 && (
@@ -119,6 +117,10 @@ export function ConfirmScreen(): ReactElement {
       )}
     </Screen>
   );
+}
+
+function formatSubtitle(boxCount: number): string {
+  return boxCount > 1 ? `${boxCount} pieces · tap one to change it` : 'Tap one to change it';
 }
 
 const useStyles = createStylesHook((colors) => ({

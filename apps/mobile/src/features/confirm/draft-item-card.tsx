@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useParts } from '../../account';
 import { Card } from '../../ui/card';
@@ -36,7 +36,7 @@ interface DraftItemProps {
   item: DraftItem;
 }
 
-export function DraftItemCard({ item }: DraftItemProps): ReactElement {
+export const DraftItemCard = memo(function DraftItemCard({ item }: DraftItemProps): ReactElement {
   const { draft, editItems } = useConfirmDraft();
   const showToast = useShowToast();
   const isCompact = useIsCompact();
@@ -117,7 +117,7 @@ export function DraftItemCard({ item }: DraftItemProps): ReactElement {
       </Column>
     </Card>
   );
-}
+});
 
 function isUncertain({ confidence }: DraftItem): boolean {
   return confidence !== null && confidence < HIGH_CONFIDENCE;
@@ -162,12 +162,15 @@ function MergeChoice({ item }: DraftItemProps): ReactElement | null {
   const priorQuantity = getPriorQuantity(draft, findMergeTarget(useParts(), item.name));
   if (priorQuantity === 0) return null;
 
+  const savedQuantity = computeSavedQuantity(item, priorQuantity);
   const isAdding = item.mergeMode === 'add';
   return (
     <Row gap={12} justify="space-between">
       <Column fill>
         <Text variant="caption" color="textSecondary">
-          Your box has {priorQuantity}. It will have {computeSavedQuantity(item, priorQuantity)}.
+          {savedQuantity === priorQuantity
+            ? `Your box stays at ${priorQuantity}.`
+            : `Your box goes from ${priorQuantity} to ${savedQuantity}.`}
         </Text>
       </Column>
       <TextButton

@@ -42,7 +42,8 @@ export function saveDraft(store: LocalStore): string[] {
     });
 
   for (const partId of Object.keys(draft.addedQuantitiesByPartId)) {
-    if (!partWrites.some(({ id }) => id === partId)) revertPart(store, draft, partId);
+    if (partWrites.some(({ id }) => id === partId)) continue;
+    store.setPartQuantity(partId, getPriorQuantity(draft, store.findPart(partId)));
   }
 
   const { savedParts, unsavedParts } = store.saveParts(partWrites);
@@ -56,10 +57,4 @@ export function saveDraft(store: LocalStore): string[] {
     ),
   });
   return unsavedParts.map(({ name }) => name);
-}
-
-function revertPart(store: LocalStore, draft: ConfirmDraft, partId: string): void {
-  const quantity = getPriorQuantity(draft, store.findPart(partId));
-  if (quantity === 0) store.deletePart(partId);
-  else store.updatePart(partId, { quantity });
 }

@@ -57,14 +57,14 @@ const ResumeCard = memo(function ResumeCard({
 function IdeasCard(): ReactElement {
   return (
     <PressableCard
-      label="Find your next build. Pick what you have, no scan needed."
+      label="Find a project. No scan needed."
       onPress={() => router.navigate('/ideas')}
     >
       <Row gap={12}>
         <PictureFrame color="pictureBlue" width={88} aspectRatio={4 / 3}>
           <Illustration name="balloon-racer" />
         </PictureFrame>
-        <TitledText title="Find your next build" text="Pick what you have, no scan needed." />
+        <TitledText title="Find a project" text="No scan needed" />
         <Icon icon={ChevronRight} color="textSecondary" />
       </Row>
     </PressableCard>

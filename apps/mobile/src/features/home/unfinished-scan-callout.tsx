@@ -1,3 +1,4 @@
+import { isBannedMaterial } from '@kids-stem/domain';
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -35,7 +36,9 @@ export function UnfinishedScanCallout(): ReactElement | null {
     );
   }
   // Items that were not saved reach Matches only through the draft.
-  if (draft.items.some(({ partId }) => partId === null)) {
+  if (
+    draft.items.some(({ partId, materialId }) => partId === null && !isBannedMaterial(materialId))
+  ) {
     return (
       <Callout
         tone="primary"

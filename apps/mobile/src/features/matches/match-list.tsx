@@ -2,7 +2,8 @@ import type { MatchItem, MatchProjectsResponse } from '@kids-stem/domain';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { getErrorText } from '../../api';
 import { useIsOnline } from '../../platform/services-context';
 import { Button } from '../../ui/button';
@@ -13,6 +14,7 @@ import { ListScreen } from '../../ui/list-screen';
 import { Skeleton, SkeletonBlock } from '../../ui/skeleton';
 import { ErrorMessage, OfflineMessage, StateMessage } from '../../ui/state-message';
 import { TextButton } from '../../ui/text-button';
+import { useColors } from '../../ui/theme';
 import { useOpenPaywall } from '../paywall/use-open-paywall';
 import { FilterBar } from './filter-bar';
 import { MatchCard } from './match-card';
@@ -23,13 +25,14 @@ import { useMatches } from './use-matches';
 interface MatchListProps {
   /** Confirmed items that count together with the Parts Box. */
   items: MatchItem[];
-  Header: ComponentType<{ title: string }>;
+  Header: ComponentType<{ title: string; action: ReactNode }>;
 }
 
 export function MatchList({ items, Header }: MatchListProps): ReactElement {
+  const colors = useColors();
   const isOnline = useIsOnline();
   const [filters, setFilters] = useMatchFilters();
-  const { data, error, refetch } = useMatches(items, filters);
+  const { data, error, isPlaceholderData, refetch } = useMatches(items, filters);
   const matches = isOnline && !error ? data : undefined;
   const hasFilters = Object.values(filters).some((value) => value !== null);
 
@@ -74,11 +77,18 @@ export function MatchList({ items, Header }: MatchListProps): ReactElement {
                 ? `${formatCount(matches.totalCount, 'thing')} to build`
                 : 'Things to build'
             }
+            action={
+              matches &&
+              isPlaceholderData && (
+                <ActivityIndicator aria-label="Updating projects" color={colors.primaryText} />
+              )
+            }
           />
           <FilterBar filters={filters} onChange={setFilters} />
         </>
       }
       data={matches?.projects ?? []}
+      filterKey={JSON.stringify(filters)}
       keyExtractor={({ id }) => id}
       renderItem={(match) => <MatchCard match={match} />}
       emptyState={renderEmptyState()}

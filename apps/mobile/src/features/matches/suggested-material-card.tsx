@@ -1,7 +1,10 @@
 import { findMaterial, type SuggestedMaterial } from '@kids-stem/domain';
+import { router } from 'expo-router';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import type { ReactElement } from 'react';
-import { Card } from '../../ui/card';
+import { PressableCard } from '../../ui/card';
 import { formatCount } from '../../ui/format-text';
+import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { MaterialPicture } from '../../ui/material-picture';
 import { TitledText } from '../../ui/titled-text';
@@ -12,15 +15,19 @@ export function SuggestedMaterialCard({
 }: SuggestedMaterial): ReactElement | null {
   const material = findMaterial(materialId);
   if (!material) return null;
+
+  const title = `Look for ${material.isBulk ? material.name : material.pluralName}`;
+  const text = `That would make ${formatCount(projectCount, 'more project')} ready to build.`;
   return (
-    <Card padding={12}>
+    <PressableCard
+      label={`${title}. ${text}`}
+      onPress={() => router.navigate({ pathname: '/part/add', params: { query: material.name } })}
+    >
       <Row gap={12}>
         <MaterialPicture materialId={materialId} size={64} />
-        <TitledText
-          title={`Look for ${material.isBulk ? material.name : material.pluralName}`}
-          text={`That would make ${formatCount(projectCount, 'more project')} ready to build.`}
-        />
+        <TitledText title={title} text={text} />
+        <Icon icon={CirclePlus} size={28} color="primaryText" />
       </Row>
-    </Card>
+    </PressableCard>
   );
 }

@@ -7,12 +7,13 @@ import {
 } from '@kids-stem/domain';
 import Check from 'lucide-react-native/icons/check';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { PressableCard } from '../../ui/card';
 import { capitalizeText } from '../../ui/format-text';
 import { Icon } from '../../ui/icon';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { ListScreen } from '../../ui/list-screen';
 import { MaterialPicture } from '../../ui/material-picture';
 import { Tag } from '../../ui/tag';
@@ -20,12 +21,25 @@ import { TitledText } from '../../ui/titled-text';
 import { SearchField } from '../../ui/text-field';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useColumnCount } from '../../ui/use-column-count';
+import { useIsTextLarge } from '../../ui/use-is-text-large';
 import { ITEM_ERROR_TEXT } from './material-text';
 import { MaterialTile, MIN_TILE_WIDTH } from './material-tile';
 import { MaterialWarning } from './material-warning';
 
 export interface PickedItem extends ParsedItem {
   category: Category;
+}
+
+export interface PickResult {
+  /** False keeps the typed text. */
+  isAccepted: boolean;
+  /** Restores the state before the pick and returns whether it succeeded. It enables Undo. */
+  revertPick?: () => boolean;
+}
+
+interface UndoEntry {
+  item: PickedItem;
+  revertPick: () => boolean;
 }
 
 export interface MaterialPickerProps {
@@ -38,8 +52,8 @@ export interface MaterialPickerProps {
   initialText?: string;
   /** Returns the count to show on a material's tile. */
   getPickedQuantity?: (materialId: string) => number;
-  /** Returns false to refuse the item, which keeps the typed text. `repeatPick` picks it again. */
-  onPick: (item: PickedItem, repeatPick: () => void) => boolean;
+  /** `repeatPick` picks a refused item again. */
+  onPick: (item: PickedItem, repeatPick: () => void) => PickResult;
 }
 
 /** A screen with a searchable picture grid of materials, which also accepts any typed name. */
@@ -54,8 +68,10 @@ export function MaterialPicker({
   const [text, setText] = useState(initialText);
   // State lags one render behind, so the ref keeps a repeated tap from picking the text again.
   const pickedTextRef = useRef<string>(undefined);
-  const [lastPickedItem, setLastPickedItem] = useState<PickedItem | null>(null);
+  const [undoStack, setUndoStack] = useState<UndoEntry[]>([]);
+  const lastPick = undoStack.at(-1);
   const columnCount = useColumnCount(MIN_TILE_WIDTH);
+  const isTextLarge = useIsTextLarge();
   const typedItem = parseItemText(text);
   const errorText =
     typedItem.ok || typedItem.error === 'empty_name' ? null : ITEM_ERROR_TEXT[typedItem.error];
@@ -72,12 +88,17 @@ export function MaterialPicker({
       : { quantity: 1, hasQuantity: false };
     const category = findMaterial(materialId)?.category ?? 'other';
     const item = { name, materialId, category, quantity, hasQuantity };
-    if (!onPick(item, () => pickItem(item))) return false;
+    const { isAccepted, revertPick } = onPick(item, () => pickItem(item));
+    if (!isAccepted) return false;
 
     pickedTextRef.current = text;
     setText('');
-    setLastPickedItem(item);
+    if (revertPick) setUndoStack((entries) => [...entries, { item, revertPick }]);
     return true;
+  }
+
+  function undoLastPick(): void {
+    if (lastPick?.revertPick()) setUndoStack(undoStack.slice(0, -1));
   }
 
   /** Returns false when the field still holds text that was not picked. */
@@ -108,8 +129,21 @@ export function MaterialPicker({
       footer={
         doneAction && (
           <>
-            {lastPickedItem && <AddedNotice item={lastPickedItem} />}
-            <Button label={doneAction.label} onPress={finishPicking} />
+            {lastPick && <AddedNotice item={lastPick.item} />}
+            <Row gap={12}>
+              {lastPick && (
+                <Button
+                  label="Undo"
+                  icon={Undo2}
+                  variant="secondary"
+                  isIconOnly={isTextLarge}
+                  onPress={undoLastPick}
+                />
+              )}
+              <Column fill>
+                <Button label={doneAction.label} onPress={finishPicking} />
+              </Column>
+            </Row>
           </>
         )
       }
@@ -119,6 +153,7 @@ export function MaterialPicker({
         )
       }
       data={searchMaterials(text)}
+      filterKey={text}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
       renderItem={({ id, name }) => (

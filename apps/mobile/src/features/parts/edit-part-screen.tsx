@@ -1,5 +1,6 @@
 import { resolveMaterial, type Part, type PartSource } from '@kids-stem/domain';
 import { useLocalSearchParams } from 'expo-router';
+import isDeepEqual from 'fast-deep-equal';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useAccount, usePart } from '../../account';
@@ -59,10 +60,11 @@ function PartForm({ part, isClosing, onClose }: PartFormProps): ReactElement {
   const showToast = useShowToast();
   // Only the edited fields are saved, so that another device's edit of the others is kept.
   const [changes, setChanges] = useState<PartChanges>({});
-  const { name, quantity, category, condition, photoKey } = { ...part, ...changes };
+  const editedPart = { ...part, ...changes };
+  const { name, quantity, category, condition, photoKey } = editedPart;
   const materialId = resolveMaterial(name)?.id ?? null;
   const nameErrorText = getNameErrorText(name);
-  const hasChanges = Object.keys(changes).length > 0;
+  const hasChanges = !isDeepEqual(editedPart, part);
 
   function changeFields(fields: PartChanges): void {
     setChanges((previousChanges) => ({ ...previousChanges, ...fields }));

@@ -7,20 +7,21 @@ import {
   MaterialPicker,
   type MaterialPickerProps,
   type PickedItem,
+  type PickResult,
 } from '../materials/material-picker';
 import { getMaterialName } from '../materials/material-text';
 import { useOpenPaywall } from '../paywall/use-open-paywall';
 
 /** The picture grid that adds each choice to the Parts Box at once. */
 export function PartPicker(
-  props: Pick<MaterialPickerProps, 'header' | 'doneAction'>,
+  props: Pick<MaterialPickerProps, 'header' | 'doneAction' | 'initialText'>,
 ): ReactElement {
   const { store } = useAccount();
   const parts = useParts();
   const runEdit = useLocalEdit();
   const openPaywall = useOpenPaywall();
 
-  function addPart(item: PickedItem, repeatPick: () => void): boolean {
+  function addPart(item: PickedItem, repeatPick: () => void): PickResult {
     const { name, category, quantity } = item;
     const part =
       findMergeTarget(store.listParts(), name) ??
@@ -41,7 +42,10 @@ export function PartPicker(
       });
       if (!isSaved) openPaywall('part_limit', repeatPick);
     });
-    return isSaved;
+    return {
+      isAccepted: isSaved,
+      revertPick: () => runEdit(() => store.setPartQuantity(part.id, part.quantity)),
+    };
   }
 
   return (

@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useParts, usePlan } from '../../account';
+import { useAccount, useParts, usePlan } from '../../account';
 import { Button } from '../../ui/button';
 import { Callout } from '../../ui/callout';
 import { ChipScroller, ChoiceChip } from '../../ui/chip';
@@ -26,6 +26,7 @@ import { PartRow } from './part-row';
 const NO_FILTER: PartFilter = { query: '', category: null };
 
 export function PartsBoxScreen(): ReactElement {
+  const { sync } = useAccount();
   const parts = useParts();
   const partLimit = usePlan().limits.partCount;
   const partCountText = usePartCountText();
@@ -33,7 +34,13 @@ export function PartsBoxScreen(): ReactElement {
   const [filter, setFilter] = useState(NO_FILTER);
   const sortedParts = useMemo(() => sortParts(parts), [parts]);
   const isFull = parts.length >= partLimit;
-  const addParts = isFull ? (): void => openPaywall('part_limit', openPartPicker) : openPartPicker;
+
+  function addParts(): void {
+    // A filter would hide the added parts.
+    setFilter(NO_FILTER);
+    if (isFull) openPaywall('part_limit', openPartPicker);
+    else openPartPicker();
+  }
 
   return (
     <ListScreen
@@ -59,6 +66,7 @@ export function PartsBoxScreen(): ReactElement {
         </>
       }
       data={filterParts(sortedParts, filter)}
+      onRefresh={() => sync.syncNow()}
       keyExtractor={({ id }) => id}
       renderItem={(part) => <PartRow part={part} />}
       emptyState={

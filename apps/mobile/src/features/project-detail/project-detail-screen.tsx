@@ -22,6 +22,8 @@ export function ProjectDetailScreen(): ReactElement {
   const { data, error, refetch } = useQuery({
     queryKey: ['catalog-project', id],
     queryFn: ({ signal }) => api.getCatalogProject(id, signal),
+    // The response says which materials are owned, which a build or an edit changes.
+    gcTime: 0,
   });
   const project = data && { ...data, materials: match?.materials ?? data.materials };
   const summary = project ?? match;

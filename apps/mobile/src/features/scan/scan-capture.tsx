@@ -12,6 +12,7 @@ import { Illustration } from '../../ui/illustration';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
+import { useIsCompact } from '../../ui/use-is-compact';
 import { confirmDraftValue, isAwaitingConfirmation } from '../confirm/confirm-draft';
 import { PhotoSourceButtons } from '../photos/photo-source-buttons';
 import { PickerFailureNotice } from '../photos/picker-failure-notice';
@@ -21,7 +22,7 @@ import { Viewfinder } from './viewfinder';
 
 const LAYOUT_TIPS = [
   { icon: Square, text: 'Use a plain table or tray' },
-  { icon: MoveHorizontal, text: 'One layer, with gaps between things' },
+  { icon: MoveHorizontal, text: 'One layer, with gaps between' },
   { icon: Sun, text: 'Find good light' },
 ];
 
@@ -30,6 +31,7 @@ export function ScanCapture({
 }: {
   onPhotoStored: (imageKey: string) => void;
 }): ReactElement {
+  const isCompact = useIsCompact();
   const [draft] = useStoredValue(confirmDraftValue);
   const { pickPhoto, failure, clearFailure } = usePhotoPicker('scan', onPhotoStored);
 
@@ -53,7 +55,7 @@ export function ScanCapture({
       <Column gap={8}>
         {LAYOUT_TIPS.map(({ icon, text }) => (
           <Row key={text} gap={12}>
-            <IconTile icon={icon} tone="caution" />
+            <IconTile icon={icon} tone="caution" size={isCompact ? 32 : 44} />
             <Text variant="bodyStrong">{text}</Text>
           </Row>
         ))}

@@ -77,7 +77,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
       </Column>
       <Column>
         <Text color="textSecondary" align="center">
-          Your code works for 10 minutes. We sent it to
+          We sent a 10-minute code to
         </Text>
         <Text variant="bodyStrong" align="center">
           {email}
