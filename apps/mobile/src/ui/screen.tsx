@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { StatusBar } from 'expo-status-bar';
-import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { use, useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -9,8 +10,11 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './icon-button';
+import { Column } from './layout';
 import { createStylesHook } from './theme';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, type Spacing } from './tokens';
+import { useScrollOverflow } from './use-scroll-overflow';
 
 const MIN_EDGE_PADDING = 16;
 const HERO_SCROLL_THRESHOLD = 72;
@@ -41,7 +45,9 @@ interface ScreenProps {
   /** Stays below the scrolling content and rises with the keyboard. */
   footer?: ReactNode;
   gap?: Spacing;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
+  /** Shows a scroll button while content that must be read is below the viewport. */
+  hasScrollButton?: boolean;
 }
 
 /** A scrolling screen that handles safe areas, the keyboard and the content width on tablets. */
@@ -51,42 +57,57 @@ export function Screen({
   hero,
   footer,
   gap = 16,
-  scrollRef,
+  scrollRef: externalScrollRef,
+  hasScrollButton = false,
 }: ScreenProps): ReactElement {
   const styles = useScreenStyles();
   const padding = useScreenPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
+  const internalScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollRef = externalScrollRef ?? internalScrollRef;
+  const { hasOverflow, scrollPageDown, scrollViewProps } = useScrollOverflow(scrollRef);
 
   return (
     <View style={styles.screen}>
       <View style={hero ? [styles.floatingHeader, isScrolled && styles.opaqueHeader] : null}>
         <View style={[styles.column, styles.header, { paddingTop: padding.top }]}>{header}</View>
       </View>
-      <KeyboardAwareScrollView
-        ref={scrollRef}
-        tabIndex={0}
-        bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        onScroll={
-          hero
-            ? ({ nativeEvent }) =>
-                setIsScrolled(nativeEvent.contentOffset.y > HERO_SCROLL_THRESHOLD)
-            : undefined
-        }
-        contentContainerStyle={styles.scrollContent}
-      >
-        {hero}
-        <View
-          style={[
-            styles.column,
-            styles.content,
-            { gap, paddingTop: hero ? 20 : 4, paddingBottom: footer ? 16 : padding.bottom },
-          ]}
+      <Column fill>
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          {...scrollViewProps}
+          onScroll={(event) => {
+            scrollViewProps.onScroll(event);
+            if (hero) setIsScrolled(event.nativeEvent.contentOffset.y > HERO_SCROLL_THRESHOLD);
+          }}
+          contentContainerStyle={styles.scrollContent}
         >
-          {children}
-        </View>
-      </KeyboardAwareScrollView>
+          {hero}
+          <View
+            style={[
+              styles.column,
+              styles.content,
+              { gap, paddingTop: hero ? 20 : 4, paddingBottom: footer ? 16 : padding.bottom },
+            ]}
+          >
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+        {hasScrollButton && hasOverflow && (
+          <View style={[styles.scrollButton, { bottom: footer ? 4 : padding.bottom }]}>
+            <IconButton
+              icon={ArrowDown}
+              label="Scroll down"
+              variant="primary"
+              onPress={scrollPageDown}
+            />
+          </View>
+        )}
+      </Column>
       {hero && !isScrolled ? <HeroStatusBar /> : null}
       {footer ? (
         <KeyboardStickyView offset={{ opened: padding.bottom - MIN_EDGE_PADDING }}>
@@ -119,6 +140,7 @@ export const useScreenStyles = createStylesHook((colors) => ({
   floatingHeader: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
   opaqueHeader: { backgroundColor: colors.background, pointerEvents: 'auto' },
   scrollContent: { flexGrow: 1 },
+  scrollButton: { position: 'absolute', right: 12 },
   content: { flexGrow: 1 },
   footer: { gap: 8, paddingTop: 12, backgroundColor: colors.background },
 }));

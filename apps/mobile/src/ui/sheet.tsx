@@ -118,6 +118,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.background,
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   header: {
     flexDirection: 'row',

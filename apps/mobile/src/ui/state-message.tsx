@@ -12,7 +12,8 @@ import { Heading, Text } from './text';
 import { useAnnouncement } from './use-announcement';
 
 interface StateMessageProps {
-  illustration: IllustrationName;
+  /** Null leaves the height to the text. */
+  illustration: IllustrationName | null;
   /** A badge on the illustration that names the kind of state. */
   icon?: LucideIcon;
   title: string;
@@ -32,14 +33,16 @@ export function StateMessage({
   const pictureHeight = Math.min(190, useWindowDimensions().height * 0.22);
   return (
     <View style={styles.message}>
-      <View style={[styles.picture, { height: pictureHeight }]}>
-        <Illustration name={illustration} discColor="pictureYellow" />
-        {icon && (
-          <View style={styles.badge}>
-            <IconTile icon={icon} tone="inverse" size={52} />
-          </View>
-        )}
-      </View>
+      {illustration && (
+        <View style={[styles.picture, { height: pictureHeight }]}>
+          <Illustration name={illustration} discColor="pictureYellow" />
+          {icon && (
+            <View style={styles.badge}>
+              <IconTile icon={icon} tone="inverse" size={Math.round(pictureHeight * 0.28)} />
+            </View>
+          )}
+        </View>
+      )}
       <Column gap={8}>
         <Heading align="center">{title}</Heading>
         {text !== undefined && (

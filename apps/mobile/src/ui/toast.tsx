@@ -97,7 +97,6 @@ function ToastMessage({
           </Column>
           {action && (
             <Row gap={4}>
-              {' '}
               <TextButton
                 label={action.label}
                 color="onInverse"

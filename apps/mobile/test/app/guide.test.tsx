@@ -5,7 +5,13 @@ import { HOLD_DURATION_MS } from '../../src/ui/hold-button';
 import { arrangeBuild } from '../support/arrangements';
 import { arrangeAccount, createSignedInPhone, launchApp, restartApp } from '../support/test-phone';
 import { setUpTestServer } from '../support/test-server';
-import { confirmAdultStep, holdAdultButton, openLink, pressButton } from '../support/user-actions';
+import {
+  confirmAdultStep,
+  holdAdultButton,
+  openLink,
+  pressButton,
+  spyOnScrolling,
+} from '../support/user-actions';
 
 const ADULT_STEP_INDEX = 4;
 
@@ -172,6 +178,32 @@ it('gives the quantity of each material when a substitute fills part of a requir
   expect(screen.getByText('Craft stick ×4')).toBeOnTheScreen();
   expect(screen.getByText('Pencil ×2')).toBeOnTheScreen();
   expect(screen.getByText('2 pencils instead of 2 craft sticks.')).toBeOnTheScreen();
+});
+
+describe('a step that is taller than the viewport', () => {
+  function fireScrollViewEvent(eventName, ...eventArguments) {
+    fireEvent(screen.getByText('Summary of step 1.'), eventName, ...eventArguments);
+  }
+
+  beforeEach(async () => {
+    await openGuide();
+    fireScrollViewEvent('layout', { nativeEvent: { layout: { height: 400 } } });
+    fireScrollViewEvent('contentSizeChange', 320, 900);
+  });
+
+  it('scrolls by most of the viewport on "Scroll down"', async () => {
+    const scrollTo = spyOnScrolling();
+
+    await pressButton('Scroll down');
+
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 320 }));
+  });
+
+  it('hides "Scroll down" at the end of the content', () => {
+    fireScrollViewEvent('scroll', { nativeEvent: { contentOffset: { y: 500 } } });
+
+    expect(screen.queryByRole('button', { name: 'Scroll down' })).toBeNull();
+  });
 });
 
 it('reads the step aloud', async () => {

@@ -4,6 +4,7 @@ import { createSignedInPhone, launchApp, restartApp } from '../support/test-phon
 import { setUpTestServer } from '../support/test-server';
 import {
   confirmAdultStep,
+  cycleAppState,
   listButtonLabels,
   openTab,
   pressButton,
@@ -109,6 +110,15 @@ it('offers the picture grid for an empty Parts Box', async () => {
   await pressButton('Show ideas');
 
   expect(await screen.findByText('Tube Kazoo')).toBeOnTheScreen();
+});
+
+it('replaces the picture grid with matches when parts arrive from a second device', async () => {
+  await openIdeas({});
+  await arrangeParts(await createSignedInPhone(server, { email: phone.email }), { straw: 3 });
+
+  cycleAppState();
+
+  expect(await screen.findByText('Straw Pan Flute')).toBeOnTheScreen();
 });
 
 it('shows "Needs a connection" when offline', async () => {

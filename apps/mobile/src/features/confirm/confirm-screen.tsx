@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Eye from 'lucide-react-native/icons/eye';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAccount } from '../../account';
 import { Button } from '../../ui/button';
+import { Callout } from '../../ui/callout';
 import { formatCount } from '../../ui/format-text';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
@@ -70,12 +72,9 @@ export function ConfirmScreen(): ReactElement {
         />
       }
       footer={
-        <Button
-          label="Find projects"
-          trailingIcon={ArrowRight}
-          isDisabled={items.length === 0}
-          onPress={confirmItems}
-        />
+        items.length > 0 && (
+          <Button label="Find projects" trailingIcon={ArrowRight} onPress={confirmItems} />
+        )
       }
     >
       {imageKey !== null && (
@@ -86,8 +85,10 @@ export function ConfirmScreen(): ReactElement {
         <StateMessage
           illustration="empty-box"
           title="Nothing on your list yet"
-          text="Add what you have, and we’ll find projects that fit."
-        />
+          text="Add what you have, and we’ll find projects."
+        >
+          <Button label="Add materials" icon={Plus} onPress={openItemPicker} />
+        </StateMessage>
       )}
       {items.map((item) => (
         <View
@@ -100,12 +101,21 @@ export function ConfirmScreen(): ReactElement {
           <DraftItemCard item={item} />
         </View>
       ))}
-      <Button
-        label={scannedItems.length > 0 ? 'Add something we missed' : 'Add materials'}
-        icon={Plus}
-        variant="secondary"
-        onPress={() => router.navigate('/confirm/add')}
-      />
+      {items.length > 0 && (
+        <>
+          <Button
+            label={scannedItems.length > 0 ? 'Add something we missed' : 'Add materials'}
+            icon={Plus}
+            variant="secondary"
+            onPress={openItemPicker}
+          />
+          <Callout
+            tone="neutral"
+            icon={Eye}
+            text="Look everything over before you build. A scan can’t tell you what is safe."
+          />
+        </>
+      )}
       {unsavedNames.length > 0 && (
         <PartLimitSheet
           unsavedNames={unsavedNames}
@@ -117,6 +127,10 @@ export function ConfirmScreen(): ReactElement {
       )}
     </Screen>
   );
+}
+
+function openItemPicker(): void {
+  router.navigate('/confirm/add');
 }
 
 function formatSubtitle(boxCount: number): string {

@@ -15,6 +15,7 @@ import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Heading, Text } from '../../ui/text';
 import { useShowToast } from '../../ui/toast';
+import { useIsCompact } from '../../ui/use-is-compact';
 import { getEmergencyNumbers } from './emergency-numbers';
 
 const EMERGENCY_CASES = [
@@ -74,6 +75,8 @@ export function EmergencyScreen(): ReactElement {
 function CallButtons(): ReactElement {
   const { device } = useServices();
   const showToast = useShowToast();
+  // On a narrow screen the icon would wrap a number at its hyphen.
+  const isCompact = useIsCompact();
   const emergencyNumbers = getEmergencyNumbers(device.getRegionCode());
 
   function callNumber(number: string): void {
@@ -98,7 +101,7 @@ function CallButtons(): ReactElement {
         <Button
           key={number}
           label={`${name}: ${number}`}
-          icon={Phone}
+          icon={isCompact ? undefined : Phone}
           variant={index === 0 ? 'danger' : 'secondary'}
           onPress={() => callNumber(number)}
         />

@@ -63,6 +63,7 @@ function Guide({ activeProject, project }: Build): ReactElement {
   return (
     <Screen
       scrollRef={scrollRef}
+      hasScrollButton
       header={
         <Row gap={12}>
           <CloseButton />

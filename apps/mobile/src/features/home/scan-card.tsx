@@ -24,9 +24,11 @@ export function ScanCard(): ReactElement {
       <Row gap={0} align="flex-start">
         <Column fill gap={8}>
           <Heading color="onPrimary">Turn your stuff into inventions</Heading>
-          <Text variant="caption" color="onPrimary">
-            {formatScanCounter(remainingScanCount)}
-          </Text>
+          <View style={!isTextLarge && styles.counter}>
+            <Text variant="caption" color="onPrimary">
+              {formatScanCounter(remainingScanCount)}
+            </Text>
+          </View>
         </Column>
         {!isTextLarge && (
           <View style={styles.illustration}>
@@ -57,6 +59,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primaryHighlight,
   },
+  counter: { maxWidth: 124 },
   illustration: {
     width: '55%',
     maxWidth: 190,

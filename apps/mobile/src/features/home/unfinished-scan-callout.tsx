@@ -19,7 +19,7 @@ export function UnfinishedScanCallout(): ReactElement | null {
         tone="caution"
         icon={RotateCw}
         title="Finish your scan"
-        text="It was interrupted, and we kept the photo."
+        text="We kept your photo."
         onPress={() => router.navigate('/scan?resume=true')}
       />
     );

@@ -9,17 +9,17 @@ import { MatchList } from './match-list';
 export function IdeasScreen(): ReactElement {
   const hasParts = usePartCount() > 0;
   const isFocused = useIsFocused();
-  const [isPicking, setIsPicking] = useState(!hasParts);
-  // The grid stays after the first part is added, until the user asks for ideas or leaves the tab.
-  const shouldPick = !hasParts || (isPicking && isFocused);
-  if (shouldPick !== isPicking) setIsPicking(shouldPick);
+  // After a pick, the grid stays until the user asks for ideas or leaves the tab.
+  const [isPicking, setIsPicking] = useState(false);
+  if (isPicking && !isFocused) setIsPicking(false);
 
-  if (!shouldPick) return <MatchList items={[]} Header={TabHeader} />;
+  if (hasParts && !isPicking) return <MatchList items={[]} Header={TabHeader} />;
   return (
     <PartPicker
       header={
         <TabHeader title="What do you have?" subtitle="Tap a picture once for each one you have." />
       }
+      onPartAdded={() => setIsPicking(true)}
       doneAction={
         hasParts ? { label: 'Show ideas', onPress: () => setIsPicking(false) } : undefined
       }

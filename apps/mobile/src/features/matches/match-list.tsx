@@ -39,7 +39,7 @@ export function MatchList({ items, Header }: MatchListProps): ReactElement {
   function renderEmptyState(): ReactElement {
     if (!isOnline)
       return (
-        <OfflineMessage text="Ideas come back as soon as you’re online. Projects that you started work now." />
+        <OfflineMessage text="Go online for ideas. Your Parts Box and started projects still work." />
       );
     if (error)
       return (

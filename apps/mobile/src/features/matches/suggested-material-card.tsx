@@ -17,7 +17,7 @@ export function SuggestedMaterialCard({
   if (!material) return null;
 
   const title = `Look for ${material.isBulk ? material.name : material.pluralName}`;
-  const text = `That would make ${formatCount(projectCount, 'more project')} ready to build.`;
+  const text = `That gets ${formatCount(projectCount, 'more project')} ready.`;
   return (
     <PressableCard
       label={`${title}. ${text}`}

@@ -12,10 +12,15 @@ import {
 import { getMaterialName } from '../materials/material-text';
 import { useOpenPaywall } from '../paywall/use-open-paywall';
 
+interface PartPickerProps extends Pick<
+  MaterialPickerProps,
+  'header' | 'doneAction' | 'initialText'
+> {
+  onPartAdded?: () => void;
+}
+
 /** The picture grid that adds each choice to the Parts Box at once. */
-export function PartPicker(
-  props: Pick<MaterialPickerProps, 'header' | 'doneAction' | 'initialText'>,
-): ReactElement {
+export function PartPicker({ onPartAdded, ...pickerProps }: PartPickerProps): ReactElement {
   const { store } = useAccount();
   const parts = useParts();
   const runEdit = useLocalEdit();
@@ -40,7 +45,8 @@ export function PartPicker(
         ...part,
         quantity: Math.min(MAX_QUANTITY, part.quantity + quantity),
       });
-      if (!isSaved) openPaywall('part_limit', repeatPick);
+      if (isSaved) onPartAdded?.();
+      else openPaywall('part_limit', repeatPick);
     });
     return {
       isAccepted: isSaved,
@@ -50,7 +56,7 @@ export function PartPicker(
 
   return (
     <MaterialPicker
-      {...props}
+      {...pickerProps}
       verb="Add"
       getPickedQuantity={(materialId) =>
         findMergeTarget(parts, getMaterialName(materialId))?.quantity ?? 0

@@ -58,7 +58,7 @@ export function PartsBoxScreen(): ReactElement {
             <Callout
               tone="primary"
               icon={Lock}
-              text={`The free plan holds ${partLimit} parts. You can keep and edit all of these, and Pro has room for more.`}
+              text={`The free plan holds ${partLimit} parts. These all stay, and Pro has room for more.`}
               onPress={() => openPaywall('part_limit')}
             />
           )}

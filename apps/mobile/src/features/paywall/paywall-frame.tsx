@@ -32,6 +32,7 @@ export function PaywallFrame({ title, text, footer, children }: PaywallFrameProp
           </View>
         </Hero>
       }
+      hasScrollButton={!isFooterFixed}
       footer={isFooterFixed && footer}
     >
       <Column gap={2}>

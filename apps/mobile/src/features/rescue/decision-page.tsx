@@ -13,6 +13,7 @@ import { OptionCard } from '../../ui/option-card';
 import { Panel } from '../../ui/panel';
 import { PictureFrame } from '../../ui/picture-frame';
 import { TitledText } from '../../ui/titled-text';
+import { useIsCompact } from '../../ui/use-is-compact';
 import { useIsTextLarge } from '../../ui/use-is-text-large';
 import { StoredImage } from '../photos/stored-image';
 import { RescuePage, type RescueProps } from './rescue-page';
@@ -29,7 +30,7 @@ const RECYCLE_OPTION = {
   value: 'recycle',
   icon: Recycle,
   tone: 'success',
-  text: 'Find out where each piece should go.',
+  text: 'See where each piece goes.',
 } as const;
 const REUSE_OPTION = {
   value: 'reuse',
@@ -49,6 +50,7 @@ interface DecisionPageProps extends RescueProps {
 
 export function DecisionPage({ rescue, onBack, onNext }: DecisionPageProps): ReactElement {
   const { sendRequest, errorText } = useRescueRequest();
+  const isCompact = useIsCompact();
   const isTextLarge = useIsTextLarge();
   const [decision, setDecision] = useState(rescue.decision);
   const isStopped = rescue.stopConditions.length > 0;
@@ -77,9 +79,8 @@ export function DecisionPage({ rescue, onBack, onNext }: DecisionPageProps): Rea
         />
       }
     >
-      {isStopped ? (
-        <StopPanel rescue={rescue} />
-      ) : (
+      {isStopped && <StopPanel rescue={rescue} />}
+      {!isStopped && !isCompact && (
         <PictureFrame color="pictureYellow" radius="hero" flexGrow={1} maxHeight={260}>
           <StoredImage imageKey={formatCoverImageKey('toys', rescue.toyType)} />
         </PictureFrame>

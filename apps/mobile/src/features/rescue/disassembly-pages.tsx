@@ -59,6 +59,7 @@ export function DisassemblyPages({
       rescue={rescue}
       title="Open it up"
       action={<CloseButton />}
+      hasScrollButton
       onBack={() => onStepChange(stepNumber - 1)}
       footer={
         <HoldButton
@@ -96,6 +97,7 @@ function PreparationPage({
     <RescuePage
       rescue={rescue}
       title="Before you open it"
+      hasScrollButton
       onBack={onBack}
       footer={
         <>

@@ -11,6 +11,7 @@ import { IconTile } from '../../ui/icon';
 import { OptionCard } from '../../ui/option-card';
 import { Panel } from '../../ui/panel';
 import { TitledText } from '../../ui/titled-text';
+import { useIsCompact } from '../../ui/use-is-compact';
 import { useSelection } from '../../ui/use-selection';
 import { GuidanceDisclaimer } from '../information/guidance-disclaimer';
 import { MissingPartAlert } from './missing-part-alert';
@@ -25,6 +26,7 @@ const REQUIRED_CHECKS = [
 ];
 
 export function HazardCheckPage({ rescue }: RescueProps): ReactElement {
+  const isCompact = useIsCompact();
   const [checkedTitles, toggleCheck] = useSelection<string>();
   const [areQuestionsShown, setAreQuestionsShown] = useState(false);
   const [answers, setAnswers] = useState<Answers>({});
@@ -44,6 +46,7 @@ export function HazardCheckPage({ rescue }: RescueProps): ReactElement {
     <RescuePage
       rescue={rescue}
       title="Safety check first"
+      hasScrollButton
       footer={
         <Button
           label={remainingCount > 0 ? `${formatCount(remainingCount, 'check')} to go` : 'Continue'}
@@ -63,7 +66,7 @@ export function HazardCheckPage({ rescue }: RescueProps): ReactElement {
             isSelected={checkedTitles.includes(title)}
             onPress={() => toggleCheck(title)}
           >
-            <IconTile icon={icon} tone="caution" size={48} />
+            {!isCompact && <IconTile icon={icon} tone="caution" size={48} />}
             <TitledText title={title} text={text} />
           </OptionCard>
         );

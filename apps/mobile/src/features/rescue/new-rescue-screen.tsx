@@ -62,7 +62,7 @@ function NewRescueForm(): ReactElement {
     >
       <TextField
         label="Toy name"
-        placeholder="RC monster truck"
+        placeholder="Like “RC monster truck”"
         returnKeyType="done"
         value={toyName}
         errorText={status === 'incomplete' ? nameErrorText : null}

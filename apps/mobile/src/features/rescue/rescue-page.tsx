@@ -19,6 +19,7 @@ interface RescuePageProps extends RescueProps {
   onBack?: () => void;
   /** The failure of the footer's action. */
   errorText?: string | null;
+  hasScrollButton?: boolean;
   footer: ReactNode;
   children: ReactNode;
 }
@@ -30,6 +31,7 @@ export function RescuePage({
   action,
   onBack,
   errorText = null,
+  hasScrollButton,
   footer,
   children,
 }: RescuePageProps): ReactElement {
@@ -40,6 +42,7 @@ export function RescuePage({
   return (
     <Screen
       gap={12}
+      hasScrollButton={hasScrollButton}
       header={
         <ScreenHeader
           title={title}

@@ -31,7 +31,7 @@ export function ScanProgress({ imageKey, isUploading, onCancel }: ScanProgressPr
       footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
     >
       <Viewfinder>
-        <StoredImage imageKey={imageKey} />
+        <StoredImage imageKey={imageKey} fit="cover" />
         {!isMotionReduced && <ScanLine />}
       </Viewfinder>
       <Column gap={8} align="center">

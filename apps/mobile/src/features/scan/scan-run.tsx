@@ -10,6 +10,7 @@ import { ERROR_TEXT_BY_CODE, getErrorText, hasErrorCode, isRefusedPhotoError } f
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { ErrorMessage, StateMessage } from '../../ui/state-message';
+import { useIsCompact } from '../../ui/use-is-compact';
 import { useLocalEdit } from '../../ui/use-local-edit';
 import { confirmDraftValue, EMPTY_DRAFT, isAwaitingConfirmation } from '../confirm/confirm-draft';
 import { analyzeAndStoreScan } from './analyze-and-store';
@@ -106,6 +107,7 @@ interface EmptyScanProps {
 
 function EmptyScan({ photoIssue, onRetake }: EmptyScanProps): ReactElement {
   const [draft, setDraft] = useStoredValue(confirmDraftValue);
+  const isCompact = useIsCompact();
   const runEdit = useLocalEdit();
 
   function startManualList(): void {
@@ -131,7 +133,7 @@ function EmptyScan({ photoIssue, onRetake }: EmptyScanProps): ReactElement {
     >
       {photoIssue !== null && <PhotoAdvice photoIssue={photoIssue} />}
       <StateMessage
-        illustration="empty-box"
+        illustration={isCompact && photoIssue !== null ? null : 'empty-box'}
         icon={SearchX}
         title="Nothing recognised — try better light or add items by hand"
         text="This didn’t use up a scan."

@@ -36,7 +36,7 @@ export function ScanScreen(): ReactElement {
       {isOnline ? (
         <ScanLimitMessage />
       ) : (
-        <OfflineMessage text="Scanning works again as soon as you’re back online. Your Parts Box and started projects work now." />
+        <OfflineMessage text="Go online to scan. Your Parts Box and started projects still work." />
       )}
     </Screen>
   );
