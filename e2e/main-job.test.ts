@@ -5,8 +5,7 @@ test('a parent signs in, scans, confirms, builds and shares a project', async ({
   await app.signIn({ isPro: true });
 
   await app.pressButton('Scan materials');
-  await app.pressButton('Take a photo');
-  await app.chooseSampleTray();
+  await app.takePhoto();
   await app.waitForText('We spotted 5 things');
 
   await app.pressButton('Add something we missed');

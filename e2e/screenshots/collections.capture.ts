@@ -22,9 +22,10 @@ test('Parts Box and Settings', async ({ app, page }) => {
   await captureScreen(page, 'part-edit');
   await app.pressButton('Add photo');
   await captureScreen(page, 'part-photo-sheet');
-  await app.pressButton('Take a photo');
-  await app.chooseSampleTray();
+  await app.takePhoto();
   await app.getControl('button', 'Change photo').waitFor();
+  await app.enterText('Name', `${LONG_NAME}!`);
+  await captureScreen(page, 'part-edit-invalid');
   await app.enterText('Name', LONG_NAME);
   await app.pressButton('Back');
   await captureScreen(page, 'part-discard');
@@ -61,11 +62,35 @@ test('A part that another phone left no room for', async ({ app, page }) => {
   await captureScreen(page, 'parts-over-limit');
 });
 
+test('A sync that does not finish', async ({ app, page }) => {
+  await app.stallRequests('/v1/sync');
+  await app.signIn();
+  await app.openTab('Parts Box');
+  await captureScreen(page, 'first-sync-loading');
+
+  await app.setOnline(false);
+  await captureScreen(page, 'first-sync-offline');
+
+  await app.setOnline(true);
+  await app.failRequests('/v1/sync', 'service_busy');
+  await page.reload();
+  await app.waitForText('We couldn’t load your things');
+  await captureScreen(page, 'first-sync-failed');
+
+  await app.pressButton('Add parts');
+  await app.pressButton('Add straw');
+  await app.pressButton('Done');
+  await app.waitForText('1 change waiting to sync');
+  await captureScreen(page, 'parts-sync-failed');
+});
+
 test('My Projects', async ({ app, page }) => {
   await app.signIn();
   await app.openTab('My Projects');
   await app.waitForText('Nothing on the workbench');
   await captureScreen(page, 'my-projects-empty');
+  await app.openTab('Completed');
+  await captureScreen(page, 'my-projects-completed-empty');
 
   await app.arrangeBuild('balloon-racer', { currentStep: 3 });
   await app.arrangeBuild('cup-telephone', { currentStep: 1 });
@@ -84,6 +109,12 @@ test('My Projects', async ({ app, page }) => {
   await app.pressButton('Abandon Cup Telephone');
   await captureScreen(page, 'my-projects-abandon');
   await app.pressButton('Keep building');
+
+  await app.pressButton('Show 1 abandoned project');
+  await captureScreen(page, 'my-projects-abandoned', page.getByText('Paper Bridge'));
+  await app.pressButton('Delete Paper Bridge');
+  await captureScreen(page, 'my-projects-delete');
+  await app.pressButton('Keep it');
 
   await app.openTab('Completed');
   await captureScreen(page, 'my-projects-completed');

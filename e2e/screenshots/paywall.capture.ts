@@ -67,6 +67,10 @@ test('Paywall for a subscriber', async ({ app, page }) => {
   await openPaywall(page);
   await app.pressButton('Start free trial');
   await app.waitForText('Welcome to Pro!');
+  await page.goto('/settings');
+  await app.waitForText('Manage subscription');
+  await captureScreen(page, 'settings-pro');
+
   await openPaywall(page);
   await app.waitForText('You already have Pro');
   await captureScreen(page, 'paywall-already-pro');

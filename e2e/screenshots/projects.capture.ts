@@ -1,5 +1,5 @@
 import { test } from '../support/preview-app';
-import { captureScreen } from './capture-screen';
+import { capturePressedControl, captureScreen } from './capture-screen';
 import { HOUSEHOLD_PARTS } from './sample-data';
 
 test('Matches', async ({ app, page }) => {
@@ -44,13 +44,23 @@ test('Project Detail and the free Guide', async ({ app, page }) => {
   await app.getControl('progressbar', 'Loading the project').waitFor();
   await captureScreen(page, 'project-loading');
 
-  await app.restoreRequests();
+  await app.failRequests('/v1/catalog', 'service_busy');
   await page.reload();
+  await app.waitForText('We couldn’t load this project');
+  await captureScreen(page, 'project-failed');
+
+  await app.restoreRequests();
+  await app.pressButton('Try again');
   await app.waitForText('Balloon Racer');
   await captureScreen(page, 'project');
   await captureScreen(page, 'project-materials', app.getControl('heading', 'Materials'));
   await captureScreen(page, 'project-safety', app.getControl('heading', 'Safety notes'));
 
+  await app.setOnline(false);
+  await app.pressButton('Start project');
+  await captureScreen(page, 'project-start-offline', page.getByText('A picture for every step'));
+
+  await app.setOnline(true);
   await app.pressButton('Start project');
   await app.waitForText('For this step');
   await captureScreen(page, 'guide-free-first-step');
@@ -72,7 +82,9 @@ test('The Pro Guide and Completion', async ({ app, page }) => {
   await captureScreen(page, 'home');
 
   await app.pressButton(/^Cup Telephone/);
-  await captureScreen(page, 'guide-pro-substitute');
+  await captureScreen(page, 'guide-pro-long-caution');
+  await app.pressButton('Scroll down');
+  await captureScreen(page, 'guide-pro-substitute', page.getByText('Yarn instead of string'));
   await app.pressButton('Close');
   await app.pressButton(/^Balloon Racer/);
   await captureScreen(page, 'guide-pro');
@@ -95,4 +107,31 @@ test('The Pro Guide and Completion', async ({ app, page }) => {
 
   await app.pressButton('Save');
   await captureScreen(page, 'completion-subtraction');
+});
+
+test('The Guide without its picture', async ({ app, page }) => {
+  await app.signIn({ isPro: true });
+  await app.arrangeBuild('balloon-racer', { currentStep: 2 });
+  await page.route(/step-\d+/, () => undefined);
+  await page.reload();
+  await app.pressButton(/^Balloon Racer/);
+  await app.getControl('progressbar', 'Loading the picture').waitFor();
+  await captureScreen(page, 'guide-picture-loading');
+
+  await app.setOnline(false);
+  await app.waitForText('This picture will appear');
+  await captureScreen(page, 'guide-picture-offline');
+});
+
+test('The adult hold in progress', async ({ app, page }) => {
+  await app.signIn();
+  await app.arrangeBuild('balloon-racer', { currentStep: 4 });
+  await page.reload();
+  await app.pressButton(/^Balloon Racer/);
+
+  await capturePressedControl(
+    page,
+    'guide-holding',
+    app.getControl('button', 'Grown-up: hold here'),
+  );
 });

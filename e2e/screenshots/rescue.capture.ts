@@ -68,7 +68,23 @@ test('Toy Rescue locked, stopped and offline', async ({ app, page }) => {
   await captureScreen(page, 'rescue-locked');
 
   await app.control.setPlan(app.email, 'pro_lifetime');
+  await app.stallRequests('/v1/toy-rescues');
   await page.reload();
+  await app.getControl('progressbar', 'Loading Toy Rescue').waitFor();
+  await captureScreen(page, 'rescue-loading');
+
+  await app.failRequests('/v1/toy-rescues', 'internal_error');
+  await page.reload();
+  await app.waitForText('We couldn’t load Toy Rescue');
+  await captureScreen(page, 'rescue-failed');
+
+  await app.restoreRequests();
+  await app.pressButton('Try again');
+  await app.pressButton('Rescue a toy');
+  await app.pressButton('Start the safety check');
+  await captureScreen(page, 'rescue-new-incomplete');
+
+  await app.pressButton('Back');
   await describeToy(app, 'Mini drone');
   await app.failRequests('/v1/rescue-toy', 'service_busy');
   await app.pressButton('Start the safety check');

@@ -42,16 +42,16 @@ export class PreviewApp {
     await expect(this.getControl('button', 'Scan materials')).toBeVisible();
   }
 
-  /** Answers the photo picker's dialog. */
-  chooseSampleTray() {
-    return this.pressButton('Use the sample tray');
+  /** Opens the camera and answers its dialog with the sample tray. */
+  async takePhoto() {
+    await this.pressButton('Take a photo');
+    await this.pressButton('Use the sample tray');
   }
 
   /** Fills the screen's empty PhotoField. */
   async addPhoto() {
     await this.pressButton('Add photo');
-    await this.pressButton('Take a photo');
-    await this.chooseSampleTray();
+    await this.takePhoto();
     await expect(this.getControl('button', 'Change photo')).toBeVisible();
   }
 
