@@ -52,7 +52,7 @@ export function ListScreen<Item>({
   const { isPending: isRefreshing, runAction: refreshList } = usePendingAction(() => onRefresh?.());
 
   useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToTop(), [filterKey]);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filterKey]);
 
   return (
     <KeyboardAvoidingView
