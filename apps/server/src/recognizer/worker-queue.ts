@@ -24,6 +24,7 @@ export class WorkerQueue<Task, Result> {
   private readonly pool: Tinypool;
   private readonly maxTaskCount: number;
   private taskCount = 0;
+  private isClosed = false;
 
   constructor({ workerUrl, maxTaskCount, environment }: WorkerQueueOptions) {
     this.maxTaskCount = maxTaskCount;
@@ -46,7 +47,7 @@ export class WorkerQueue<Task, Result> {
     }
     this.taskCount++;
     try {
-      return await this.pool.run(task, { signal });
+      return await this.submitTask(task, signal);
     } catch (error) {
       signal?.throwIfAborted();
       // An error thrown in the worker arrives as a plain object with name, message and stack.
@@ -57,6 +58,21 @@ export class WorkerQueue<Task, Result> {
   }
 
   close(): Promise<void> {
+    this.isClosed = true;
     return this.pool.destroy();
+  }
+
+  /**
+   * When the result of an aborted task arrives after the abort, Tinypool assigns the next task to
+   * the worker that it is terminating. That task never started, so it is submitted again.
+   */
+  private async submitTask(task: Task, signal?: AbortSignal): Promise<Result> {
+    try {
+      return await this.pool.run(task, { signal });
+    } catch (error) {
+      const isTerminated = error instanceof Error && error.message === 'Terminating worker thread';
+      if (isTerminated && !this.isClosed) return this.submitTask(task, signal);
+      throw error;
+    }
   }
 }

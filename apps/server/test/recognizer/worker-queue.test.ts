@@ -61,6 +61,18 @@ test('ends the worker of an aborted task and runs the next task in a new one', a
   await expect.poll(() => isProcessRunning(firstWorkerId)).toBe(false);
 });
 
+test('runs the next task when the result of an aborted task arrives after the abort', async () => {
+  const controller = new AbortController();
+  const abortedTask = queue.runTask('finish-on-sigterm', controller.signal);
+  const nextTask = queue.runTask('get-process-id');
+  await once(process, 'SIGUSR2');
+
+  controller.abort();
+
+  await expect(abortedTask).rejects.toThrow();
+  expect(await nextTask).not.toBe(firstWorkerId);
+});
+
 test('keeps the worker when a waiting task is aborted', async () => {
   const controller = new AbortController();
   const runningTask = queue.runTask('get-process-id');
@@ -97,4 +109,12 @@ test('ends the worker on close', async () => {
   await queue.close();
 
   expect(isProcessRunning(firstWorkerId)).toBe(false);
+});
+
+test('rejects an unfinished task on close', async () => {
+  const blockedTask = queue.runTask('block');
+
+  const [taskResult] = await Promise.allSettled([blockedTask, queue.close()]);
+
+  expect(taskResult.status).toBe('rejected');
 });
