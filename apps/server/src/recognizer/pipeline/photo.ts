@@ -1,8 +1,7 @@
+import { MAX_PHOTO_SIDE } from '@kids-stem/domain';
 import sharp, { type Sharp } from 'sharp';
 
 import type { Box } from './boxes';
-
-const maxPhotoSize = 1600;
 
 export interface Photo {
   /** Interleaved RGB bytes. */
@@ -14,7 +13,8 @@ export interface Photo {
 export function decodePhoto(image: Uint8Array): Promise<Photo> {
   return renderPhoto(
     sharp(image)
-      .resize(maxPhotoSize, maxPhotoSize, { fit: 'inside', withoutEnlargement: true })
+      .autoOrient()
+      .resize(MAX_PHOTO_SIDE, MAX_PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .toColorspace('srgb'),
   );
