@@ -2,12 +2,12 @@ import { ClipLayers } from './clip-layers';
 import { GraphBuilder } from './graph-builder';
 import type { Checkpoint, Weights } from './read-checkpoint';
 
-const imageSize = 224;
-const patchSize = 32;
-const gridSize = imageSize / patchSize;
-const patchValueCount = 3 * patchSize * patchSize;
-const channelMeans = [0.48145466, 0.4578275, 0.40821073];
-const channelDeviations = [0.26862954, 0.26130258, 0.27577711];
+const IMAGE_SIZE = 224;
+const PATCH_SIZE = 32;
+const GRID_SIZE = IMAGE_SIZE / PATCH_SIZE;
+const PATCH_VALUE_COUNT = 3 * PATCH_SIZE * PATCH_SIZE;
+const CHANNEL_MEANS = [0.48145466, 0.4578275, 0.40821073];
+const CHANNEL_DEVIATIONS = [0.26862954, 0.26130258, 0.27577711];
 
 /** Input `image`: RGB `[batch, 3, 224, 224]` in 0..1. Output `embedding`: `[batch, 512]`. */
 export function buildImageEncoder(checkpoint: Checkpoint): Uint8Array {
@@ -36,7 +36,7 @@ export function buildImageEncoder(checkpoint: Checkpoint): Uint8Array {
   ]);
 
   return graph.encodeModel(
-    { name: 'image', dataType: 'FLOAT', shape: ['batch', 3, imageSize, imageSize] },
+    { name: 'image', dataType: 'FLOAT', shape: ['batch', 3, IMAGE_SIZE, IMAGE_SIZE] },
     { name: 'embedding', dataType: 'FLOAT', shape: ['batch', 512] },
     embedding,
   );
@@ -45,14 +45,14 @@ export function buildImageEncoder(checkpoint: Checkpoint): Uint8Array {
 function addChannelNormalization(graph: GraphBuilder, image: string): string {
   const addChannelValues = (values: number[]): string =>
     graph.addWeights({ shape: [3, 1, 1], values: Float32Array.from(values) });
-  const centered = graph.addNode('Sub', [image, addChannelValues(channelMeans)]);
-  return graph.addNode('Div', [centered, addChannelValues(channelDeviations)]);
+  const centered = graph.addNode('Sub', [image, addChannelValues(CHANNEL_MEANS)]);
+  return graph.addNode('Div', [centered, addChannelValues(CHANNEL_DEVIATIONS)]);
 }
 
 function addPatchExtraction(graph: GraphBuilder, image: string): string {
-  const grid = graph.addReshape(image, [0, 3, gridSize, patchSize, gridSize, patchSize]);
+  const grid = graph.addReshape(image, [0, 3, GRID_SIZE, PATCH_SIZE, GRID_SIZE, PATCH_SIZE]);
   const gridByPatch = graph.addNode('Transpose', [grid], { perm: [0, 2, 4, 1, 3, 5] });
-  return graph.addReshape(gridByPatch, [0, gridSize * gridSize, patchValueCount]);
+  return graph.addReshape(gridByPatch, [0, GRID_SIZE * GRID_SIZE, PATCH_VALUE_COUNT]);
 }
 
 /** The positional embedding, with the class embedding added to its first row. */

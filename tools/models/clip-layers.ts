@@ -1,9 +1,9 @@
 import type { GraphBuilder } from './graph-builder';
 import type { Checkpoint } from './read-checkpoint';
 
-const blockCount = 12;
-const headSize = 64;
-const quickGeluFactor = 1.702;
+const BLOCK_COUNT = 12;
+const HEAD_SIZE = 64;
+const QUICK_GELU_FACTOR = 1.702;
 
 /** The layers that CLIP's two encoders share. A `prefix` is a module path in the checkpoint. */
 export class ClipLayers {
@@ -27,7 +27,7 @@ export class ClipLayers {
   /** `attentionMask` is added to the attention logits. */
   addTransformer(input: string, prefix: string, attentionMask?: string): string {
     let hidden = input;
-    for (let blockIndex = 0; blockIndex < blockCount; blockIndex++) {
+    for (let blockIndex = 0; blockIndex < BLOCK_COUNT; blockIndex++) {
       const block = `${prefix}.resblocks.${blockIndex}`;
       const attentionInput = this.addLayerNormalization(hidden, `${block}.ln_1`);
       const attention = this.addAttention(attentionInput, `${block}.attn`, attentionMask);
@@ -43,8 +43,8 @@ export class ClipLayers {
   private addAttention(input: string, prefix: string, attentionMask?: string): string {
     const { graph } = this;
     const projection = this.addLinear(input, `${prefix}.in_proj_`);
-    // [batch, token, 3 × width] to [batch, token, 3, head, headSize]: query, key and value.
-    const heads = graph.addReshape(projection, [0, 0, 3, -1, headSize]);
+    // [batch, token, 3 × width] to [batch, token, 3, head, HEAD_SIZE]: query, key and value.
+    const heads = graph.addReshape(projection, [0, 0, 3, -1, HEAD_SIZE]);
     const selectHeads = (index: number, perm: number[]): string => {
       const selection = graph.addNode('Gather', [heads, graph.addIntegers([index], [])], {
         axis: 2,
@@ -56,7 +56,7 @@ export class ClipLayers {
     const value = selectHeads(2, [0, 2, 1, 3]);
 
     const products = graph.addNode('MatMul', [query, transposedKey]);
-    let logits = graph.addNode('Mul', [products, graph.addScalar(1 / Math.sqrt(headSize))]);
+    let logits = graph.addNode('Mul', [products, graph.addScalar(1 / Math.sqrt(HEAD_SIZE))]);
     if (attentionMask !== undefined) logits = graph.addNode('Add', [logits, attentionMask]);
     const context = graph.addNode('MatMul', [graph.addNode('Softmax', [logits]), value]);
     const contextByToken = graph.addNode('Transpose', [context], { perm: [0, 2, 1, 3] });
@@ -66,7 +66,7 @@ export class ClipLayers {
   private addFeedForward(input: string, prefix: string): string {
     const { graph } = this;
     const hidden = this.addLinear(input, `${prefix}.c_fc.`);
-    const scaled = graph.addNode('Mul', [hidden, graph.addScalar(quickGeluFactor)]);
+    const scaled = graph.addNode('Mul', [hidden, graph.addScalar(QUICK_GELU_FACTOR)]);
     const activation = graph.addNode('Mul', [hidden, graph.addNode('Sigmoid', [scaled])]);
     return this.addLinear(activation, `${prefix}.c_proj.`);
   }

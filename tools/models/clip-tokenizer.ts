@@ -1,8 +1,8 @@
-const mergeCount = 48_894;
-const byteSymbolCount = 256;
-const endOfWord = '</w>';
-const firstPrintableCode = '!'.charCodeAt(0);
-const wordPattern = /'s|'t|'re|'ve|'m|'ll|'d|[a-z]+|\d|[^\sa-z\d]+/g;
+const MERGE_COUNT = 48_894;
+const BYTE_SYMBOL_COUNT = 256;
+const END_OF_WORD = '</w>';
+const FIRST_PRINTABLE_CODE = '!'.charCodeAt(0);
+const WORD_PATTERN = /'s|'t|'re|'ve|'m|'ll|'d|[a-z]+|\d|[^\sa-z\d]+/g;
 
 /**
  * CLIP's byte-pair tokenizer, for printable ASCII. Token ids are, in order: the byte symbols
@@ -15,19 +15,19 @@ export class ClipTokenizer {
 
   /** `mergeList` has a header line, then one pair of symbols per line in order of priority. */
   constructor(mergeList: string) {
-    const merges = mergeList.split('\n').slice(1, 1 + mergeCount);
+    const merges = mergeList.split('\n').slice(1, 1 + MERGE_COUNT);
     merges.forEach((merge, rank) => {
       this.mergeRanks.set(merge, rank);
-      this.mergedTokenIds.set(merge.replace(' ', ''), 2 * byteSymbolCount + rank);
+      this.mergedTokenIds.set(merge.replace(' ', ''), 2 * BYTE_SYMBOL_COUNT + rank);
     });
-    this.startTokenId = 2 * byteSymbolCount + merges.length;
+    this.startTokenId = 2 * BYTE_SYMBOL_COUNT + merges.length;
   }
 
   encodeText(text: string): number[] {
     if (!/^[ -~]*$/.test(text)) {
       throw new Error(`text must be printable ASCII, received "${text}"`);
     }
-    const words = text.toLowerCase().match(wordPattern) ?? [];
+    const words = text.toLowerCase().match(WORD_PATTERN) ?? [];
     const tokenIds = words
       .flatMap((word) => this.splitWord(word))
       .map((symbol) => this.getTokenId(symbol));
@@ -35,7 +35,7 @@ export class ClipTokenizer {
   }
 
   private splitWord(word: string): string[] {
-    const symbols = [...word.slice(0, -1), word.slice(-1) + endOfWord];
+    const symbols = [...word.slice(0, -1), word.slice(-1) + END_OF_WORD];
     while (symbols.length > 1) {
       const ranks = symbols
         .slice(1)
@@ -51,8 +51,8 @@ export class ClipTokenizer {
   private getTokenId(symbol: string): number {
     const byteTokenId =
       symbol.charCodeAt(0) -
-      firstPrintableCode +
-      (symbol.endsWith(endOfWord) ? byteSymbolCount : 0);
+      FIRST_PRINTABLE_CODE +
+      (symbol.endsWith(END_OF_WORD) ? BYTE_SYMBOL_COUNT : 0);
     return this.mergedTokenIds.get(symbol) ?? byteTokenId;
   }
 }

@@ -1,6 +1,6 @@
 import onnxProto, { type onnx as OnnxTypes } from 'onnx-proto';
 
-import { quantizationBlockSize, quantizeWeights } from './quantize-weights';
+import { QUANTIZATION_BLOCK_SIZE, quantizeWeights } from './quantize-weights';
 import type { Weights } from './read-checkpoint';
 
 const { AttributeProto, ModelProto, TensorProto } = onnxProto.onnx;
@@ -53,7 +53,7 @@ export class GraphBuilder {
   addQuantizedMatMul(input: string, matrix: Float32Array, inputSize: number): string {
     const outputSize = matrix.length / inputSize;
     const { bytes, scales } = quantizeWeights(matrix);
-    const blockShape = [outputSize, inputSize / quantizationBlockSize, quantizationBlockSize];
+    const blockShape = [outputSize, inputSize / QUANTIZATION_BLOCK_SIZE, QUANTIZATION_BLOCK_SIZE];
     return this.addNode(
       'MatMulNBits',
       [
@@ -65,7 +65,7 @@ export class GraphBuilder {
         K: inputSize,
         N: outputSize,
         bits: 8,
-        block_size: quantizationBlockSize,
+        block_size: QUANTIZATION_BLOCK_SIZE,
         accuracy_level: 4,
       },
       'com.microsoft',

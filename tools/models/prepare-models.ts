@@ -6,7 +6,7 @@ import {
   listPhrases,
   writePhraseEmbeddings,
 } from '../../apps/server/src/recognizer/phrases/phrase-embeddings';
-import { convertModels, textModelFileNames } from './convert-models';
+import { convertModels, TEXT_MODEL_FILE_NAMES } from './convert-models';
 import { getModelDirectory, runCommand } from './run-command';
 import { writeFilesAtomically } from './write-files-atomically';
 
@@ -15,7 +15,7 @@ async function prepareModels(): Promise<void> {
     options: { 'source-directory': { type: 'string' }, embeddings: { type: 'boolean' } },
   });
   const modelDirectory = getModelDirectory();
-  const hasTextEncoder = existsSync(path.join(modelDirectory, textModelFileNames.textEncoder));
+  const hasTextEncoder = existsSync(path.join(modelDirectory, TEXT_MODEL_FILE_NAMES.textEncoder));
 
   if (!options.embeddings || !hasTextEncoder) {
     console.log('Loading and converting the model sources');

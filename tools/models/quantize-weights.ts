@@ -1,7 +1,7 @@
-export const quantizationBlockSize = 64;
+export const QUANTIZATION_BLOCK_SIZE = 64;
 
-const zeroPoint = 128;
-const maxMagnitude = 127;
+const ZERO_POINT = 128;
+const MAX_MAGNITUDE = 127;
 
 export interface QuantizedWeights {
   bytes: Uint8Array;
@@ -11,19 +11,19 @@ export interface QuantizedWeights {
 /** Symmetric 8-bit quantization with one scale per block, in the layout of `MatMulNBits`. */
 export function quantizeWeights(values: Float32Array): QuantizedWeights {
   const bytes = new Uint8Array(values.length);
-  const scales = new Float32Array(values.length / quantizationBlockSize);
+  const scales = new Float32Array(values.length / QUANTIZATION_BLOCK_SIZE);
 
   for (let blockIndex = 0; blockIndex < scales.length; blockIndex++) {
-    const start = blockIndex * quantizationBlockSize;
-    const end = start + quantizationBlockSize;
+    const start = blockIndex * QUANTIZATION_BLOCK_SIZE;
+    const end = start + QUANTIZATION_BLOCK_SIZE;
     let peak = 0;
     for (let index = start; index < end; index++) {
       peak = Math.max(peak, Math.abs(values[index] ?? 0));
     }
-    const scale = peak === 0 ? 1 : peak / maxMagnitude;
+    const scale = peak === 0 ? 1 : peak / MAX_MAGNITUDE;
     scales[blockIndex] = scale;
     for (let index = start; index < end; index++) {
-      bytes[index] = Math.round((values[index] ?? 0) / scale) + zeroPoint;
+      bytes[index] = Math.round((values[index] ?? 0) / scale) + ZERO_POINT;
     }
   }
   return { bytes, scales };

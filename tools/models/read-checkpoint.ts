@@ -14,10 +14,10 @@ export interface Checkpoint {
   readWeights(name: string): Weights;
 }
 
-const archiveRoot = 'ViT-B-32';
+const ARCHIVE_ROOT = 'ViT-B-32';
 
 /** A lookup table from each 16-bit pattern to the half-precision number that it encodes. */
-const float16Values = Float32Array.from(
+const FLOAT16_VALUES = Float32Array.from(
   new Float16Array(Uint16Array.from({ length: 2 ** 16 }, (_, index) => index).buffer),
 );
 
@@ -67,7 +67,7 @@ function parseModuleTree(pickle: Uint8Array): unknown {
 }
 
 function readEntry(archive: Uint8Array, relativePath: string): Uint8Array {
-  const entryName = `${archiveRoot}/${relativePath}`;
+  const entryName = `${ARCHIVE_ROOT}/${relativePath}`;
   const entry = unzipSync(archive, { filter: ({ name }) => name === entryName })[entryName];
   if (entry === undefined) throw new Error(`The checkpoint has no entry ${entryName}`);
   return entry;
@@ -77,7 +77,7 @@ function decodeFloat16(storage: Uint8Array): Float32Array {
   const bitPatterns = new Uint16Array(storage.buffer);
   const values = new Float32Array(bitPatterns.length);
   for (let index = 0; index < values.length; index++) {
-    values[index] = float16Values[bitPatterns[index] ?? 0] ?? 0;
+    values[index] = FLOAT16_VALUES[bitPatterns[index] ?? 0] ?? 0;
   }
   return values;
 }

@@ -6,9 +6,9 @@ import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { readEmbeddings } from '../../apps/server/src/recognizer/onnx-models';
 import { normalizeVector, sumVectors } from '../../apps/server/src/recognizer/pipeline/vectors';
 import { ClipTokenizer } from './clip-tokenizer';
-import { textModelFileNames } from './convert-models';
+import { TEXT_MODEL_FILE_NAMES } from './convert-models';
 
-const promptTemplates = [
+const PROMPT_TEMPLATES = [
   'a photo of a {}.',
   'a photo of a {} on a table.',
   'a blurry photo of a {}.',
@@ -27,8 +27,8 @@ export class TextEncoder {
   ) {}
 
   static async load(modelDirectory: string): Promise<TextEncoder> {
-    const modelPath = path.join(modelDirectory, textModelFileNames.textEncoder);
-    const mergeListPath = path.join(modelDirectory, textModelFileNames.mergeList);
+    const modelPath = path.join(modelDirectory, TEXT_MODEL_FILE_NAMES.textEncoder);
+    const mergeListPath = path.join(modelDirectory, TEXT_MODEL_FILE_NAMES.mergeList);
     return new TextEncoder(
       await InferenceSession.create(modelPath, { intraOpNumThreads: 1 }),
       new ClipTokenizer(await readFile(mergeListPath, 'utf8')),
@@ -38,7 +38,7 @@ export class TextEncoder {
   /** The unit-length mean of the embeddings of `phrase` in each prompt template. */
   async embedPhrase(phrase: string): Promise<Float32Array> {
     const embeddings: Float32Array[] = [];
-    for (const template of promptTemplates) {
+    for (const template of PROMPT_TEMPLATES) {
       const tokenIds = this.tokenizer.encodeText(template.replace('{}', phrase));
       const outputs = await this.session.run({
         tokens: new Tensor('int32', tokenIds, [1, tokenIds.length]),

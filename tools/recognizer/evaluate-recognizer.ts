@@ -7,7 +7,7 @@ import { readDataset } from './read-dataset';
 import { scanPhotos } from './scan-photos';
 import { writeContactSheets } from './write-contact-sheets';
 
-const usage =
+const USAGE =
   'Usage: npm run recognizer:evaluate -- <directory> [--split <name>] [--photo-size <pixels>] [--output-directory <directory>]';
 
 async function evaluateRecognizer(): Promise<void> {
@@ -20,7 +20,7 @@ async function evaluateRecognizer(): Promise<void> {
     },
   });
   const [directory] = positionals;
-  if (directory === undefined) throw new Error(usage);
+  if (directory === undefined) throw new Error(USAGE);
 
   const dataset = await readDataset(directory);
   const photos = dataset.filter(({ split }) => split === (options.split ?? split));

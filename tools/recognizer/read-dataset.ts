@@ -5,7 +5,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 /** The class directory of photos that show no material. */
-const negativeClassName = 'other';
+const NEGATIVE_CLASS_NAME = 'other';
 
 const sceneLabelsSchema = z.record(
   z.string(),
@@ -69,7 +69,7 @@ async function readClassDirectories(directory: string): Promise<PhotoLabel[]> {
     .map((relativePath) => {
       const className = path.dirname(relativePath);
       const filePath = path.join(directory, relativePath);
-      return className === negativeClassName
+      return className === NEGATIVE_CLASS_NAME
         ? { filePath, kind: 'negative', expectedItems: {} }
         : { filePath, kind: 'single-item', expectedItems: { [className]: 1 } };
     });

@@ -6,12 +6,12 @@ import sharp from 'sharp';
 import { countExpectedClasses, getClassName } from './compute-metrics';
 import type { ScannedPhoto } from './scan-photos';
 
-const cellSize = 400;
-const captionHeight = 36;
-const columnCount = 4;
-const photosPerSheet = 12;
-const expectedColor = '#4cff7a';
-const unexpectedColor = '#ff6b6b';
+const CELL_SIZE = 400;
+const CAPTION_HEIGHT = 36;
+const COLUMN_COUNT = 4;
+const PHOTOS_PER_SHEET = 12;
+const EXPECTED_COLOR = '#4cff7a';
+const UNEXPECTED_COLOR = '#ff6b6b';
 
 /** Draws each photo with its boxes: green for a labelled class, red for any other. */
 export async function writeContactSheets(
@@ -19,18 +19,18 @@ export async function writeContactSheets(
   outputDirectory: string,
 ): Promise<void> {
   await mkdir(outputDirectory, { recursive: true });
-  const rowHeight = cellSize + captionHeight;
-  for (let sheetIndex = 0; sheetIndex * photosPerSheet < photos.length; sheetIndex++) {
-    const sheetPhotos = photos.slice(sheetIndex * photosPerSheet).slice(0, photosPerSheet);
+  const rowHeight = CELL_SIZE + CAPTION_HEIGHT;
+  for (let sheetIndex = 0; sheetIndex * PHOTOS_PER_SHEET < photos.length; sheetIndex++) {
+    const sheetPhotos = photos.slice(sheetIndex * PHOTOS_PER_SHEET).slice(0, PHOTOS_PER_SHEET);
     const cells = await Promise.all(
       sheetPhotos.map(async (photo, index) => ({
         input: await drawCell(photo),
-        left: (index % columnCount) * cellSize,
-        top: Math.floor(index / columnCount) * rowHeight,
+        left: (index % COLUMN_COUNT) * CELL_SIZE,
+        top: Math.floor(index / COLUMN_COUNT) * rowHeight,
       })),
     );
-    const width = columnCount * cellSize;
-    const height = Math.ceil(cells.length / columnCount) * rowHeight;
+    const width = COLUMN_COUNT * CELL_SIZE;
+    const height = Math.ceil(cells.length / COLUMN_COUNT) * rowHeight;
     await sharp({ create: { width, height, channels: 3, background: 'black' } })
       .composite(cells)
       .toFile(path.join(outputDirectory, `contact-sheet-${sheetIndex + 1}.jpg`));
@@ -40,16 +40,16 @@ export async function writeContactSheets(
 async function drawCell(photo: ScannedPhoto): Promise<Buffer> {
   const { data, info } = await sharp(photo.filePath)
     .autoOrient()
-    .resize(cellSize, cellSize, { fit: 'inside' })
+    .resize(CELL_SIZE, CELL_SIZE, { fit: 'inside' })
     .toBuffer({ resolveWithObject: true });
   const labels = Object.entries(photo.expectedItems).map(([id, quantity]) => `${quantity} ${id}`);
-  const overlay = `<svg width="${cellSize}" height="${cellSize + captionHeight}">
+  const overlay = `<svg width="${CELL_SIZE}" height="${CELL_SIZE + CAPTION_HEIGHT}">
     ${drawText(`${path.basename(photo.filePath)} ${photo.photoIssue ?? ''}`, 2, 15, 'white')}
     ${drawText(labels.join(', '), 2, 31, 'silver')}
-    <g transform="translate(0 ${captionHeight})">${drawBoxes(photo, info.width, info.height)}</g>
+    <g transform="translate(0 ${CAPTION_HEIGHT})">${drawBoxes(photo, info.width, info.height)}</g>
   </svg>`;
   return sharp(data)
-    .extend({ top: captionHeight, right: cellSize - info.width, bottom: cellSize - info.height })
+    .extend({ top: CAPTION_HEIGHT, right: CELL_SIZE - info.width, bottom: CELL_SIZE - info.height })
     .composite([{ input: Buffer.from(overlay) }])
     .png()
     .toBuffer();
@@ -60,7 +60,7 @@ function drawBoxes(photo: ScannedPhoto, width: number, height: number): string {
   return photo.items
     .flatMap(({ name, materialId, confidence, boundingBoxes }) => {
       const isExpected = materialId !== null && expectedClasses.has(getClassName(materialId));
-      const color = isExpected ? expectedColor : unexpectedColor;
+      const color = isExpected ? EXPECTED_COLOR : UNEXPECTED_COLOR;
       return boundingBoxes.map(
         (box) => `<g transform="translate(${box.x * width} ${box.y * height})">
           <rect width="${box.width * width}" height="${box.height * height}"

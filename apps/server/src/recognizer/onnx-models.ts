@@ -2,10 +2,14 @@ import path from 'node:path';
 
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
-import { modelFileNames } from './model-files';
+import { MODEL_FILE_NAMES } from './model-files';
 import type { ScoredBox } from './pipeline/boxes';
 import { normalizeVector } from './pipeline/vectors';
-import { encoderInputSize, localizerInputSize, type VisionModels } from './pipeline/vision-models';
+import {
+  ENCODER_INPUT_SIZE,
+  LOCALIZER_INPUT_SIZE,
+  type VisionModels,
+} from './pipeline/vision-models';
 
 export interface ModelOptions {
   modelDirectory: string;
@@ -29,13 +33,13 @@ export class OnnxModels implements VisionModels {
         extra: { session: { intra_op: { allow_spinning: '0' } } },
       });
     return new OnnxModels(
-      await createSession(modelFileNames.objectLocalizer),
-      await createSession(modelFileNames.imageEncoder),
+      await createSession(MODEL_FILE_NAMES.objectLocalizer),
+      await createSession(MODEL_FILE_NAMES.imageEncoder),
     );
   }
 
   async localizeObjects(pixels: Uint8Array): Promise<ScoredBox[]> {
-    const shape = [1, localizerInputSize, localizerInputSize, 3];
+    const shape = [1, LOCALIZER_INPUT_SIZE, LOCALIZER_INPUT_SIZE, 3];
     const outputs = await this.runSession(this.localizer, {
       normalized_input_image_tensor: new Tensor('uint8', pixels, shape),
     });
@@ -48,7 +52,7 @@ export class OnnxModels implements VisionModels {
   }
 
   async embedImages(images: Uint8Array[]): Promise<Float32Array[]> {
-    const shape = [images.length, 3, encoderInputSize, encoderInputSize];
+    const shape = [images.length, 3, ENCODER_INPUT_SIZE, ENCODER_INPUT_SIZE];
     const outputs = await this.runSession(this.encoder, {
       image: new Tensor('float32', convertToPlanar(images), shape),
     });
@@ -88,7 +92,7 @@ function getFloatOutput(outputs: InferenceSession.ReturnType, name: string): Flo
 
 /** Converts interleaved RGB bytes to one plane per channel, with values in 0..1. */
 function convertToPlanar(images: Uint8Array[]): Float32Array {
-  const pixelCount = encoderInputSize * encoderInputSize;
+  const pixelCount = ENCODER_INPUT_SIZE * ENCODER_INPUT_SIZE;
   const planes = new Float32Array(images.length * 3 * pixelCount);
   let outputIndex = 0;
   for (const pixels of images) {

@@ -4,16 +4,16 @@ import type { Recognition } from '@kids-stem/domain';
 import sharp from 'sharp';
 
 import type { InferenceResult, InferenceTask } from './inference-worker';
-import { hasModelFiles, modelFileNames } from './model-files';
+import { hasModelFiles, MODEL_FILE_NAMES } from './model-files';
 import type { ModelOptions } from './onnx-models';
 import type { Recognizer } from './recognizer';
 import { WorkerQueue } from './worker-queue';
 
 /** Half of the cores stay free for request handling. */
-const defaultThreadCount = Math.min(Math.ceil(availableParallelism() / 2), 4);
+const DEFAULT_THREAD_COUNT = Math.min(Math.ceil(availableParallelism() / 2), 4);
 
 /** A full queue must drain within the 30 s timeout of a scan. */
-const defaultMaxScanCount = 8;
+const DEFAULT_MAX_SCAN_COUNT = 8;
 
 interface OnnxRecognizerOptions {
   modelDirectory: string;
@@ -32,11 +32,11 @@ export class OnnxRecognizer implements Recognizer {
   /** Resolves after a first scan, so that unusable model files fail here and not in a request. */
   static async start({
     modelDirectory,
-    threadCount = defaultThreadCount,
-    maxScanCount = defaultMaxScanCount,
+    threadCount = DEFAULT_THREAD_COUNT,
+    maxScanCount = DEFAULT_MAX_SCAN_COUNT,
   }: OnnxRecognizerOptions): Promise<OnnxRecognizer> {
     if (!hasModelFiles(modelDirectory)) {
-      const fileNames = Object.values(modelFileNames).join(' and ');
+      const fileNames = Object.values(MODEL_FILE_NAMES).join(' and ');
       throw new Error(
         `MODEL_DIRECTORY (${modelDirectory}) must contain ${fileNames}. Run \`npm run models:prepare\`.`,
       );

@@ -5,7 +5,7 @@ import { Tinypool } from 'tinypool';
 
 import { RecognizerBusyError } from './recognizer';
 
-const typeScriptLoaderUrl = pathToFileURL(createRequire(import.meta.url).resolve('tsx'));
+const TYPE_SCRIPT_LOADER_URL = pathToFileURL(createRequire(import.meta.url).resolve('tsx'));
 
 interface WorkerQueueOptions {
   /** A module whose default export handles one task. */
@@ -32,7 +32,7 @@ export class WorkerQueue<Task, Result> {
       filename: workerUrl.href,
       runtime: 'child_process',
       serialization: 'advanced',
-      execArgv: ['--import', typeScriptLoaderUrl.href],
+      execArgv: ['--import', TYPE_SCRIPT_LOADER_URL.href],
       env: environment,
       minThreads: 1,
       maxThreads: 1,

@@ -5,15 +5,15 @@ import { recognitionSchema } from '@kids-stem/domain';
 import type { Sharp } from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { hasModelFiles, modelFileNames } from '../../src/recognizer/model-files';
+import { hasModelFiles, MODEL_FILE_NAMES } from '../../src/recognizer/model-files';
 import { OnnxRecognizer } from '../../src/recognizer/onnx-recognizer';
 import {
   drawPaperClips,
   drawPhoto,
   drawTray,
-  paperClips,
-  photoHeight,
-  photoWidth,
+  PAPER_CLIPS,
+  PHOTO_HEIGHT,
+  PHOTO_WIDTH,
 } from './support/drawn-photos';
 import { createTemporaryDirectory } from './support/temporary-directory';
 
@@ -58,9 +58,9 @@ describe.skipIf(!hasModelFiles(modelDirectory))('with model files', () => {
       box.x + box.width / 2,
       box.y + box.height / 2,
     ]);
-    const expectedCenters = paperClips.map(({ x, y }) => [
-      expect.closeTo(x / photoWidth, 1),
-      expect.closeTo(y / photoHeight, 1),
+    const expectedCenters = PAPER_CLIPS.map(({ x, y }) => [
+      expect.closeTo(x / PHOTO_WIDTH, 1),
+      expect.closeTo(y / PHOTO_HEIGHT, 1),
     ]);
     expect(centers).toEqual(expect.arrayContaining(expectedCenters));
   });
@@ -117,12 +117,12 @@ describe.skipIf(!hasModelFiles(modelDirectory))('with model files', () => {
 
   test('refuses to start with a corrupt model file and names it', async () => {
     const corruptDirectory = await createTemporaryDirectory();
-    for (const fileName of Object.values(modelFileNames)) {
+    for (const fileName of Object.values(MODEL_FILE_NAMES)) {
       await writeFile(path.join(corruptDirectory, fileName), 'not a model');
     }
 
     await expect(OnnxRecognizer.start({ modelDirectory: corruptDirectory })).rejects.toThrow(
-      modelFileNames.objectLocalizer,
+      MODEL_FILE_NAMES.objectLocalizer,
     );
   });
 });

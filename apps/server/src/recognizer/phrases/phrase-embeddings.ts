@@ -9,8 +9,8 @@ import phrases from './phrases.json';
 export type PhraseEmbeddings = ReadonlyMap<string, Float32Array>;
 
 /** Maps each phrase to its embedding, as 16-bit fixed-point components in base64. */
-const embeddingsUrl = new URL('./phrase-embeddings.json', import.meta.url);
-const fixedPointScale = 32_767;
+const EMBEDDINGS_URL = new URL('./phrase-embeddings.json', import.meta.url);
+const FIXED_POINT_SCALE = 32_767;
 
 export function listPhrases(): string[] {
   return [
@@ -21,7 +21,7 @@ export function listPhrases(): string[] {
 }
 
 export async function readPhraseEmbeddings(): Promise<PhraseEmbeddings> {
-  const content: unknown = JSON.parse(await readFile(embeddingsUrl, 'utf8'));
+  const content: unknown = JSON.parse(await readFile(EMBEDDINGS_URL, 'utf8'));
   const entries = Object.entries(z.record(z.string(), z.string()).parse(content));
   return new Map(entries.map(([phrase, base64]) => [phrase, decodeEmbedding(base64)]));
 }
@@ -31,11 +31,11 @@ export async function writePhraseEmbeddings(embeddings: PhraseEmbeddings): Promi
     phrase,
     encodeEmbedding(embedding),
   ]);
-  await writeFile(embeddingsUrl, `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`);
+  await writeFile(EMBEDDINGS_URL, `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`);
 }
 
 function encodeEmbedding(embedding: Float32Array): string {
-  const components = Int16Array.from(embedding, (value) => Math.round(value * fixedPointScale));
+  const components = Int16Array.from(embedding, (value) => Math.round(value * FIXED_POINT_SCALE));
   return Buffer.from(components.buffer).toString('base64');
 }
 

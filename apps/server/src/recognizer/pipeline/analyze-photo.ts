@@ -16,7 +16,7 @@ import type { Region } from './regions';
 import { selectDetections } from './select-detections';
 import type { VisionModels } from './vision-models';
 
-const minWholePhotoProbability = 0.4;
+const MIN_WHOLE_PHOTO_PROBABILITY = 0.4;
 
 export interface PhotoAnalysis {
   recognition: Recognition;
@@ -63,5 +63,5 @@ export async function analyzePhoto(
 
 function isConfidentMaterial({ scores }: Region): boolean {
   const { classId, probability } = getBestScore(scores);
-  return isMaterialClass(classId) && probability >= minWholePhotoProbability;
+  return isMaterialClass(classId) && probability >= MIN_WHOLE_PHOTO_PROBABILITY;
 }

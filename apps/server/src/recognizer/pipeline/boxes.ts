@@ -10,7 +10,7 @@ export interface ScoredBox extends Box {
   score: number;
 }
 
-export const unitBox: Box = { left: 0, top: 0, right: 1, bottom: 1 };
+export const UNIT_BOX: Box = { left: 0, top: 0, right: 1, bottom: 1 };
 
 export function getWidth(box: Box): number {
   return Math.max(0, box.right - box.left);

@@ -4,7 +4,7 @@ import { type Box, getHeight, getWidth, intersectBoxes } from './boxes';
 import { getProbability, listMaterialIds } from './class-scores';
 import { findMostProbableRegion, groupByClass, type Region } from './regions';
 
-const alternativeCount = 2;
+const ALTERNATIVE_COUNT = 2;
 
 /** Returns one item per material, in the order in which the materials occur in `detections`. */
 export function buildItems(detections: Region[], photoBox: Box): RecognizedItem[] {
@@ -18,7 +18,7 @@ export function buildItems(detections: Region[], photoBox: Box): RecognizedItem[
       quantity: regions.length,
       confidence: getProbability(scores, materialId),
       boundingBoxes: regions.map(({ box }) => convertToFractions(box, photoBox)),
-      alternativeMaterialIds: listMaterialIds(scores).slice(1, 1 + alternativeCount),
+      alternativeMaterialIds: listMaterialIds(scores).slice(1, 1 + ALTERNATIVE_COUNT),
     };
   });
 }

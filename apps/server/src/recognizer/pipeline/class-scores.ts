@@ -1,8 +1,8 @@
-export const backgroundClassId = 'background';
-export const otherObjectClassId = 'other-object';
+export const BACKGROUND_CLASS_ID = 'background';
+export const OTHER_OBJECT_CLASS_ID = 'other-object';
 
 export interface ClassScore {
-  /** A material id, `backgroundClassId` or `otherObjectClassId`. */
+  /** A material id, `BACKGROUND_CLASS_ID` or `OTHER_OBJECT_CLASS_ID`. */
   classId: string;
   probability: number;
 }
@@ -27,7 +27,7 @@ export function getBestScore(scores: ClassScore[]): ClassScore {
 }
 
 export function isMaterialClass(classId: string): boolean {
-  return classId !== backgroundClassId && classId !== otherObjectClassId;
+  return classId !== BACKGROUND_CLASS_ID && classId !== OTHER_OBJECT_CLASS_ID;
 }
 
 export function listMaterialIds(scores: ClassScore[]): string[] {

@@ -6,10 +6,10 @@ import type { Region } from './regions';
 import { computeDotProduct, normalizeVector, scaleVector, sumVectors } from './vectors';
 
 /** The pooling weight of a region falls by a factor of e per this much cosine distance. */
-const poolingBandwidth = 0.04;
+const POOLING_BANDWIDTH = 0.04;
 
-/** A class that is certain elsewhere in the photo becomes `1 + priorStrength` times as likely. */
-const priorStrength = 3;
+/** A class that is certain elsewhere in the photo becomes `1 + PRIOR_STRENGTH` times as likely. */
+const PRIOR_STRENGTH = 3;
 
 /**
  * Classifies each region with the rest of the photo as evidence, since a photo usually holds
@@ -25,7 +25,7 @@ export function classifyRegions(
     scores: classifier.classifyEmbedding(poolSimilarEmbeddings(region, embeddedRegions)),
   }));
   return regions.map(({ box, scores }) => {
-    // Two objects that are no material are rarely alike, so only materials support each other.
+    // Two non-material objects are rarely alike, so only materials support each other.
     const otherScores = regions
       .filter((other) => areSeparate(other.box, box))
       .flatMap((other) => other.scores)
@@ -39,7 +39,7 @@ function poolSimilarEmbeddings(region: EmbeddedRegion, regions: EmbeddedRegion[]
     .filter((other) => areSeparate(other.box, region.box))
     .map(({ embedding }) => {
       const distance = 1 - computeDotProduct(embedding, region.embedding);
-      return scaleVector(embedding, Math.exp(-distance / poolingBandwidth));
+      return scaleVector(embedding, Math.exp(-distance / POOLING_BANDWIDTH));
     });
   return normalizeVector(sumVectors([region.embedding, ...weightedEmbeddings]));
 }
@@ -52,7 +52,7 @@ function applyPrior(scores: ClassScore[], contextScores: ClassScore[]): ClassSco
   return normalizeScores(
     scores.map(({ classId, probability }) => ({
       classId,
-      probability: probability * (1 + priorStrength * (supportByClassId.get(classId) ?? 0)),
+      probability: probability * (1 + PRIOR_STRENGTH * (supportByClassId.get(classId) ?? 0)),
     })),
   );
 }

@@ -2,34 +2,34 @@ import type { PhotoIssue } from '@kids-stem/domain';
 
 import { openPhoto, type Photo } from './photo';
 
-const thumbnailSize = 512;
+const THUMBNAIL_SIZE = 512;
 
 /** Peaks ignore this fraction of the highest values, which may be noise. */
-const outlierFraction = 0.001;
+const OUTLIER_FRACTION = 0.001;
 
 /** Luminance values are in 0..255. The peak is used so that a dark surface is not a dark photo. */
-const minPeakLuminance = 64;
-const minEdgeContrast = 25;
+const MIN_PEAK_LUMINANCE = 64;
+const MIN_EDGE_CONTRAST = 25;
 
 /** The contrast of an edge is the luminance difference over this many pixels. */
-const edgeWidth = 8;
+const EDGE_WIDTH = 8;
 
 /** A sharp edge has at least this fraction of its contrast between two adjacent pixels. */
-const minEdgeSteepness = 0.18;
+const MIN_EDGE_STEEPNESS = 0.18;
 
 export async function detectPhotoIssue(photo: Photo): Promise<PhotoIssue | null> {
   const { data: luminance, info } = await openPhoto(photo)
-    .resize(thumbnailSize, thumbnailSize, { fit: 'inside', withoutEnlargement: true })
+    .resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE, { fit: 'inside', withoutEnlargement: true })
     .grayscale()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  if (findPeak(luminance) < minPeakLuminance) return 'dark';
+  if (findPeak(luminance) < MIN_PEAK_LUMINANCE) return 'dark';
 
   // Camera shake blurs one direction only, so each axis is tested separately.
   const isBlurred = (['horizontal', 'vertical'] as const).some((axis) => {
-    const contrast = findPeak(computeDifferences(luminance, info.width, axis, edgeWidth));
+    const contrast = findPeak(computeDifferences(luminance, info.width, axis, EDGE_WIDTH));
     const steepestStep = findPeak(computeDifferences(luminance, info.width, axis, 1));
-    return contrast >= minEdgeContrast && steepestStep < minEdgeSteepness * contrast;
+    return contrast >= MIN_EDGE_CONTRAST && steepestStep < MIN_EDGE_STEEPNESS * contrast;
   });
   return isBlurred ? 'blurred' : null;
 }
@@ -60,7 +60,7 @@ function findPeak(values: Uint8Array): number {
   let higherCount = 0;
   for (let value = 255; value > 0; value--) {
     higherCount += histogram[value] ?? 0;
-    if (higherCount > outlierFraction * values.length) return value;
+    if (higherCount > OUTLIER_FRACTION * values.length) return value;
   }
   return 0;
 }

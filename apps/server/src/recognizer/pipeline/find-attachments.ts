@@ -13,30 +13,30 @@ interface Container {
 }
 
 /** The localizer puts a container and the material at its opening in one box. */
-const attachmentIdByContainerId: Record<string, string> = {
+const ATTACHMENT_ID_BY_CONTAINER_ID: Record<string, string> = {
   'plastic-bottle': 'bottle-cap',
   'plastic-cup': 'straw',
   'paper-cup': 'straw',
 };
 
-const minAttachmentProbability = 0.3;
+const MIN_ATTACHMENT_PROBABILITY = 0.3;
 
 /** Each container costs two encoder runs. */
-const maxContainerCount = 4;
+const MAX_CONTAINER_COUNT = 4;
 
 /** The ends of an upright and of a lying container, in fractions of its box. */
-const verticalEnds: Box[] = [
+const VERTICAL_ENDS: Box[] = [
   { left: 0.14, top: 0, right: 0.86, bottom: 0.27 },
   { left: 0.14, top: 0.73, right: 0.86, bottom: 1 },
 ];
-const horizontalEnds: Box[] = verticalEnds.map(({ left, top, right, bottom }) => ({
+const HORIZONTAL_ENDS: Box[] = VERTICAL_ENDS.map(({ left, top, right, bottom }) => ({
   left: top,
   top: left,
   right: bottom,
   bottom: right,
 }));
 
-/** Looks at both ends of each container in `detections` for the material attached to it. */
+/** Classifies both ends of each container in `detections` to find its attached material. */
 export async function findAttachments(
   photo: Photo,
   detections: Region[],
@@ -44,9 +44,9 @@ export async function findAttachments(
   classifier: MaterialClassifier,
 ): Promise<Region[]> {
   const attachments: Region[] = [];
-  for (const container of listContainers(detections).slice(0, maxContainerCount)) {
+  for (const container of listContainers(detections).slice(0, MAX_CONTAINER_COUNT)) {
     const { box, containerId, attachmentId } = container;
-    const ends = getHeight(box) > getWidth(box) ? verticalEnds : horizontalEnds;
+    const ends = getHeight(box) > getWidth(box) ? VERTICAL_ENDS : HORIZONTAL_ENDS;
     const endBoxes = ends.map((end) => ({ ...projectBox(end, box), score: box.score }));
     const endRegions = (await embedRegions(photo, endBoxes, models)).map((end) => ({
       box: end.box,
@@ -59,7 +59,7 @@ export async function findAttachments(
     }));
     const bestEnd = findMostProbableRegion(endRegions, attachmentId);
     const { classId, probability } = getBestScore(bestEnd.scores);
-    if (classId === attachmentId && probability >= minAttachmentProbability)
+    if (classId === attachmentId && probability >= MIN_ATTACHMENT_PROBABILITY)
       attachments.push(bestEnd);
   }
   return attachments;
@@ -70,7 +70,7 @@ function listContainers(detections: Region[]): Container[] {
   const detectionsByClassId = groupByClass(detections);
   return detections.flatMap(({ box, scores }) => {
     const containerId = getBestScore(scores).classId;
-    const attachmentId = attachmentIdByContainerId[containerId];
+    const attachmentId = ATTACHMENT_ID_BY_CONTAINER_ID[containerId];
     if (attachmentId === undefined) return [];
     const isDetected = detectionsByClassId
       .get(attachmentId)

@@ -2,17 +2,17 @@ import { type Box, computeIntersectionOverUnion, projectBox, type ScoredBox } fr
 import { findConnectedComponents } from './connected-components';
 import { openPhoto, type Photo, renderPhoto } from './photo';
 
-const thumbnailSize = 320;
-const backgroundSize = 32;
-const backgroundWindowSize = 15;
+const THUMBNAIL_SIZE = 320;
+const BACKGROUND_SIZE = 32;
+const BACKGROUND_WINDOW_SIZE = 15;
 
 /** Euclidean RGB distances from the background, in ascending order. */
-const distanceThresholds = [14, 22, 35, 56, 90];
-const minPixelCount = 30;
-const minStableOverlap = 0.8;
+const DISTANCE_THRESHOLDS = [14, 22, 35, 56, 90];
+const MIN_PIXEL_COUNT = 30;
+const MIN_STABLE_OVERLAP = 0.8;
 
 /** On the localizer's scale: a confident localizer box takes precedence. */
-const foregroundScore = 0.45;
+const FOREGROUND_SCORE = 0.45;
 
 /**
  * Finds regions whose color differs from the surface around them, such as thin or flat objects that
@@ -21,16 +21,16 @@ const foregroundScore = 0.45;
  */
 export async function findForeground(photo: Photo): Promise<ScoredBox[]> {
   const thumbnail = await renderPhoto(
-    openPhoto(photo).resize(thumbnailSize, thumbnailSize, { fit: 'inside' }),
+    openPhoto(photo).resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE, { fit: 'inside' }),
   );
   const distances = computeColorDistances(thumbnail, await estimateBackground(thumbnail));
-  const boxesByThreshold = distanceThresholds.map((threshold) =>
+  const boxesByThreshold = DISTANCE_THRESHOLDS.map((threshold) =>
     findInteriorBoxes(thumbnail, distances, threshold),
   );
   const stableBoxes = boxesByThreshold.flatMap((boxes, thresholdIndex) =>
     boxes.filter((box) =>
       boxesByThreshold[thresholdIndex + 1]?.some(
-        (nextBox) => computeIntersectionOverUnion(box, nextBox) >= minStableOverlap,
+        (nextBox) => computeIntersectionOverUnion(box, nextBox) >= MIN_STABLE_OVERLAP,
       ),
     ),
   );
@@ -41,16 +41,19 @@ export async function findForeground(photo: Photo): Promise<ScoredBox[]> {
     right: photo.width / thumbnail.width,
     bottom: photo.height / thumbnail.height,
   };
-  return stableBoxes.map((box) => ({ ...projectBox(box, thumbnailPixel), score: foregroundScore }));
+  return stableBoxes.map((box) => ({
+    ...projectBox(box, thumbnailPixel),
+    score: FOREGROUND_SCORE,
+  }));
 }
 
 /** A median filter removes the objects and keeps the surface with its lighting gradient. */
 async function estimateBackground(photo: Photo): Promise<Photo> {
   // Separate pipelines, because sharp applies one resize per pipeline.
   const reduced = await renderPhoto(
-    openPhoto(photo).resize(backgroundSize, backgroundSize, { fit: 'fill' }),
+    openPhoto(photo).resize(BACKGROUND_SIZE, BACKGROUND_SIZE, { fit: 'fill' }),
   );
-  const filtered = await renderPhoto(openPhoto(reduced).median(backgroundWindowSize));
+  const filtered = await renderPhoto(openPhoto(reduced).median(BACKGROUND_WINDOW_SIZE));
   return renderPhoto(openPhoto(filtered).resize(photo.width, photo.height, { fit: 'fill' }));
 }
 
@@ -70,7 +73,7 @@ function computeColorDistances(photo: Photo, background: Photo): Float32Array {
 function findInteriorBoxes(photo: Photo, distances: Float32Array, threshold: number): Box[] {
   return findConnectedComponents(distances, photo.width, threshold).filter(
     ({ left, top, right, bottom, pixelCount }) =>
-      pixelCount >= minPixelCount &&
+      pixelCount >= MIN_PIXEL_COUNT &&
       left > 0 &&
       top > 0 &&
       right < photo.width &&

@@ -1,6 +1,6 @@
-import { type Box, intersectBoxes, projectBox, type ScoredBox, unitBox } from './boxes';
+import { type Box, intersectBoxes, projectBox, type ScoredBox, UNIT_BOX } from './boxes';
 import { copySquare, getPhotoBox, openPhoto, type Photo, renderPhoto } from './photo';
-import { localizerInputSize, type VisionModels } from './vision-models';
+import { LOCALIZER_INPUT_SIZE, type VisionModels } from './vision-models';
 
 interface TileGrid {
   tilesPerSide: number;
@@ -14,7 +14,7 @@ interface Tile {
   pixels: Uint8Array;
 }
 
-const tileGrids: TileGrid[] = [
+const TILE_GRIDS: TileGrid[] = [
   { tilesPerSide: 1, tileSize: 1 },
   { tilesPerSide: 2, tileSize: 0.8 },
   { tilesPerSide: 2, tileSize: 0.64 },
@@ -23,17 +23,17 @@ const tileGrids: TileGrid[] = [
 ];
 
 /** A box within this fraction of a tile's edge touches that edge. */
-const edgeTolerance = 0.03;
+const EDGE_TOLERANCE = 0.03;
 
-const edges = ['left', 'top', 'right', 'bottom'] as const;
+const EDGES = ['left', 'top', 'right', 'bottom'] as const;
 
 /** Runs the localizer on the whole photo and on overlapping tiles. Returns boxes in pixels. */
 export async function localizeInTiles(photo: Photo, models: VisionModels): Promise<ScoredBox[]> {
-  const tilesByGrid = await Promise.all(tileGrids.map((grid) => cutTiles(photo, grid)));
+  const tilesByGrid = await Promise.all(TILE_GRIDS.map((grid) => cutTiles(photo, grid)));
   const boxes: ScoredBox[] = [];
   for (const { frame, pixels } of tilesByGrid.flat()) {
     for (const { score, ...corners } of await models.localizeObjects(pixels)) {
-      const box = intersectBoxes(corners, unitBox);
+      const box = intersectBoxes(corners, UNIT_BOX);
       if (!isCutByTile(box, frame))
         boxes.push({ ...projectBox(projectBox(box, frame), getPhotoBox(photo)), score });
     }
@@ -42,7 +42,7 @@ export async function localizeInTiles(photo: Photo, models: VisionModels): Promi
 }
 
 async function cutTiles(photo: Photo, { tilesPerSide, tileSize }: TileGrid): Promise<Tile[]> {
-  const gridSize = Math.round(localizerInputSize / tileSize);
+  const gridSize = Math.round(LOCALIZER_INPUT_SIZE / tileSize);
   const grid = await renderPhoto(openPhoto(photo).resize(gridSize, gridSize, { fit: 'fill' }));
   const stride = (1 - tileSize) / Math.max(1, tilesPerSide - 1);
   const offsets = Array.from({ length: tilesPerSide }, (_, index) => index * stride);
@@ -53,7 +53,7 @@ async function cutTiles(photo: Photo, { tilesPerSide, tileSize }: TileGrid): Pro
         grid,
         Math.round(left * gridSize),
         Math.round(top * gridSize),
-        localizerInputSize,
+        LOCALIZER_INPUT_SIZE,
       ),
     })),
   );
@@ -61,9 +61,9 @@ async function cutTiles(photo: Photo, { tilesPerSide, tileSize }: TileGrid): Pro
 
 /** True when `box` touches an edge of its tile that is not also an edge of the photo. */
 function isCutByTile(box: Box, frame: Box): boolean {
-  return edges.some((edge) => touchesEdge(box, edge) && !touchesEdge(frame, edge));
+  return EDGES.some((edge) => touchesEdge(box, edge) && !touchesEdge(frame, edge));
 }
 
 function touchesEdge(box: Box, edge: keyof Box): boolean {
-  return Math.abs(box[edge] - unitBox[edge]) < edgeTolerance;
+  return Math.abs(box[edge] - UNIT_BOX[edge]) < EDGE_TOLERANCE;
 }

@@ -1,22 +1,22 @@
 import type { PhraseEmbeddings } from '../phrases/phrase-embeddings';
 import phrases from '../phrases/phrases.json';
 import {
-  backgroundClassId,
+  BACKGROUND_CLASS_ID,
   type ClassScore,
   isMaterialClass,
   normalizeScores,
-  otherObjectClassId,
+  OTHER_OBJECT_CLASS_ID,
 } from './class-scores';
 import { computeDotProduct, normalizeVector, scaleVector, sumVectors } from './vectors';
 
 /** Converts a cosine similarity to a logit. CLIP uses 100; centering widens the differences. */
-const logitScale = 80;
+const LOGIT_SCALE = 80;
 
 /** Each phrase of a material is moved this fraction of the way to the material's mean. */
-const smoothingFraction = 0.3;
+const SMOOTHING_FRACTION = 0.3;
 
 /** This fraction of the mean of all phrases, which describes no class, is subtracted from each. */
-const centeringFraction = 0.3;
+const CENTERING_FRACTION = 0.3;
 
 /** Zero-shot classification of a CLIP image embedding. */
 export class MaterialClassifier {
@@ -25,12 +25,12 @@ export class MaterialClassifier {
   constructor(phraseEmbeddings: PhraseEmbeddings) {
     const phrasesByClassId = {
       ...phrases.materials,
-      [backgroundClassId]: phrases.backgrounds,
-      [otherObjectClassId]: phrases.otherObjects,
+      [BACKGROUND_CLASS_ID]: phrases.backgrounds,
+      [OTHER_OBJECT_CLASS_ID]: phrases.otherObjects,
     };
     const centeringOffset = scaleVector(
       sumVectors([...phraseEmbeddings.values()]),
-      -centeringFraction / phraseEmbeddings.size,
+      -CENTERING_FRACTION / phraseEmbeddings.size,
     );
     this.classes = Object.entries(phrasesByClassId).map(([classId, classPhrases]) => {
       const embeddings = classPhrases.map((phrase) => getEmbedding(phraseEmbeddings, phrase));
@@ -50,7 +50,7 @@ export class MaterialClassifier {
         classId,
         probability: embeddings.reduce(
           (sum, phraseEmbedding) =>
-            sum + Math.exp(logitScale * computeDotProduct(phraseEmbedding, embedding)),
+            sum + Math.exp(LOGIT_SCALE * computeDotProduct(phraseEmbedding, embedding)),
           0,
         ),
       })),
@@ -59,9 +59,9 @@ export class MaterialClassifier {
 }
 
 function smoothEmbeddings(embeddings: Float32Array[]): Float32Array[] {
-  const weightedMean = scaleVector(normalizeVector(sumVectors(embeddings)), smoothingFraction);
+  const weightedMean = scaleVector(normalizeVector(sumVectors(embeddings)), SMOOTHING_FRACTION);
   return embeddings.map((embedding) =>
-    normalizeVector(sumVectors([scaleVector(embedding, 1 - smoothingFraction), weightedMean])),
+    normalizeVector(sumVectors([scaleVector(embedding, 1 - SMOOTHING_FRACTION), weightedMean])),
   );
 }
 

@@ -5,10 +5,10 @@ import type { Photo } from './photo';
 import { normalizeVector, sumVectors } from './vectors';
 import type { VisionModels } from './vision-models';
 
-const minCertainProbability = 0.7;
+const MIN_CERTAIN_PROBABILITY = 0.7;
 
 /** Each refined region costs one more encoder run. */
-const maxRefinedCount = 6;
+const MAX_REFINED_COUNT = 6;
 
 /** Averages the embedding of the first uncertain `regions` with that of their alternate view. */
 export async function refineEmbeddings(
@@ -18,10 +18,10 @@ export async function refineEmbeddings(
   classifier: MaterialClassifier,
 ): Promise<EmbeddedRegion[]> {
   const isUncertain = ({ embedding }: EmbeddedRegion): boolean =>
-    getBestScore(classifier.classifyEmbedding(embedding)).probability < minCertainProbability;
+    getBestScore(classifier.classifyEmbedding(embedding)).probability < MIN_CERTAIN_PROBABILITY;
   const boxes = regions
     .filter(isUncertain)
-    .slice(0, maxRefinedCount)
+    .slice(0, MAX_REFINED_COUNT)
     .map(({ box }) => box);
   const alternates = await embedRegions(photo, boxes, models, 'alternate');
 

@@ -1,7 +1,7 @@
 import type { ScoredBox } from './boxes';
 
-export const localizerInputSize = 192;
-export const encoderInputSize = 224;
+export const LOCALIZER_INPUT_SIZE = 192;
+export const ENCODER_INPUT_SIZE = 224;
 
 /** Each image is a square of interleaved RGB bytes, with the side length that its model takes. */
 export interface VisionModels {

@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
-export const photoWidth = 1200;
-export const photoHeight = 900;
+export const PHOTO_WIDTH = 1200;
+export const PHOTO_HEIGHT = 900;
 
-export const paperClips = [
+export const PAPER_CLIPS = [
   { x: 260, y: 260, angle: 30, color: '#c62828' },
   { x: 880, y: 300, angle: -50, color: '#1565c0' },
   { x: 560, y: 640, angle: 75, color: '#2e7d32' },
@@ -15,7 +15,7 @@ export const paperClips = [
 export function drawPhoto(svgContent = '', background = '#ddd6cb') {
   return sharp(
     Buffer.from(
-      `<svg width="${photoWidth}" height="${photoHeight}">
+      `<svg width="${PHOTO_WIDTH}" height="${PHOTO_HEIGHT}">
         <rect width="100%" height="100%" fill="${background}"/>${svgContent}
       </svg>`,
     ),
@@ -24,7 +24,7 @@ export function drawPhoto(svgContent = '', background = '#ddd6cb') {
 
 export function drawPaperClips(background?: string) {
   const wire = 'M-12 -40 V55 a14 14 0 0 0 28 0 V-75 a21 21 0 0 0 -42 0 V75 a28 28 0 0 0 56 0 V-45';
-  const paths = paperClips.map(
+  const paths = PAPER_CLIPS.map(
     ({ x, y, angle, color }) =>
       `<path d="${wire}" transform="translate(${x} ${y}) rotate(${angle})" fill="none"
         stroke="${color}" stroke-width="7" stroke-linecap="round"/>`,
