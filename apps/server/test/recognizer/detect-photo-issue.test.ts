@@ -26,6 +26,13 @@ test('reports an out-of-focus photo as blurred', async () => {
 });
 
 test('reports horizontal motion blur as blurred', async () => {
+  const motionKernel = { width: 61, height: 3, kernel: Array(61 * 3).fill(1) };
+  const photo = drawPhoto('<rect x="400" y="300" width="300" height="300"/>');
+
+  expect(await detectIssue(photo.convolve(motionKernel))).toBe('blurred');
+});
+
+test('reports a Gaussian blur on one axis as blurred', async () => {
   const square = `<filter id="motion"><feGaussianBlur stdDeviation="12 0"/></filter>
     <rect x="400" y="300" width="300" height="300" filter="url(#motion)"/>`;
 
