@@ -1,10 +1,10 @@
 import { useWindowDimensions } from 'react-native';
-import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from './tokens';
+import { useContentWidth } from './use-content-width';
 
 /** Returns how many grid columns fit, at least 2. `minColumnWidth` grows with the text size. */
 export function useColumnCount(minColumnWidth: number): number {
-  const { width, fontScale } = useWindowDimensions();
-  const contentWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN;
+  const { fontScale } = useWindowDimensions();
+  const contentWidth = useContentWidth();
   return Math.max(2, Math.floor(contentWidth / (minColumnWidth * Math.max(1, fontScale))));
 }
 

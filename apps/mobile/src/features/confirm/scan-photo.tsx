@@ -7,8 +7,9 @@ import { useImageUri } from '../../account';
 import { capitalizeText } from '../../ui/format-text';
 import { Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radii, SCREEN_MARGIN } from '../../ui/tokens';
+import { MIN_TOUCH_SIZE, radii } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useContentWidth } from '../../ui/use-content-width';
 import type { DraftItem } from './confirm-draft';
 import { LABEL_HEIGHT, layoutLabels, scaleBox, type Size } from './layout-labels';
 
@@ -25,10 +26,10 @@ export function ScanPhoto({ imageKey, items, onSelectItem }: ScanPhotoProps): Re
   const styles = useStyles();
   const uri = useImageUri(imageKey);
   const window = useWindowDimensions();
+  const maxWidth = useContentWidth();
   const [aspectRatio, setAspectRatio] = useState(4 / 3);
   if (uri === null) return null;
 
-  const maxWidth = Math.min(window.width, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN;
   const width = Math.min(maxWidth, window.height * MAX_HEIGHT_RATIO * aspectRatio);
   const photoSize = { width, height: width / aspectRatio };
   const labels = layoutLabels(
