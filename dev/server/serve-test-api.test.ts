@@ -8,7 +8,7 @@ const SCRIPT_URL = new URL('serve-test-api.ts', import.meta.url);
 
 const script = await spawnScript(SCRIPT_URL);
 const { apiUrl, controlUrl } = JSON.parse(script.firstLine);
-afterAll(() => script.terminate('SIGTERM'));
+afterAll(() => script.terminateProcess('SIGTERM'));
 
 async function sendRequest(method: string, url: string, body?: object, token = '') {
   const isImage = Buffer.isBuffer(body);
@@ -81,5 +81,5 @@ test.for([
 test('SIGTERM ends the process with exit code 0', async () => {
   const secondScript = await spawnScript(SCRIPT_URL);
 
-  expect(await secondScript.terminate('SIGTERM')).toBe(0);
+  expect(await secondScript.terminateProcess('SIGTERM')).toBe(0);
 });

@@ -26,7 +26,7 @@ async function loadImageStore(blobStore: UseStore): Promise<ImageStore> {
 
   return {
     findUri: (imageKey) => urisByImageKey.get(imageKey) ?? null,
-    copyImage: async (imageKey, sourceUri) =>
+    importImage: async (imageKey, sourceUri) =>
       saveBlob(imageKey, await (await fetch(sourceUri)).blob()),
     writeImage: (imageKey, bytes) => saveBlob(imageKey, new Blob([bytes])),
 

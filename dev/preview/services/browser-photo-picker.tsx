@@ -8,11 +8,11 @@ const TITLE_BY_SOURCE = { camera: 'Camera', library: 'Photo library' };
 export function createBrowserPhotoPicker(): PhotoPicker {
   return {
     async pickPhoto(source) {
-      const result = await showDialog<PickPhotoResult>(TITLE_BY_SOURCE[source], (close) => (
+      const result = await showDialog<PickPhotoResult>(TITLE_BY_SOURCE[source], (closeDialog) => (
         <>
           <button
             onClick={async () =>
-              close(await resizePhoto(await (await fetch(sampleTray.uri)).blob()))
+              closeDialog(await resizePhoto(await (await fetch(sampleTray.uri)).blob()))
             }
           >
             <img src={sampleTray.uri} alt="" />
@@ -25,11 +25,11 @@ export function createBrowserPhotoPicker(): PhotoPicker {
               accept="image/*"
               onChange={async ({ target }) => {
                 const file = target.files?.[0];
-                if (file) close(await resizePhoto(file));
+                if (file) closeDialog(await resizePhoto(file));
               }}
             />
           </label>
-          <button onClick={() => close({ status: 'denied', permission: source })}>
+          <button onClick={() => closeDialog({ status: 'denied', permission: source })}>
             Deny permission
           </button>
         </>

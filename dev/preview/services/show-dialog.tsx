@@ -3,11 +3,11 @@ import { createRoot } from 'react-dom/client';
 
 /**
  * Shows a browser dialog in place of one of the phone's system screens. Resolves with the value
- * passed to `close`, or with undefined when the user cancels.
+ * passed to `closeDialog`, or with undefined when the user cancels.
  */
 export function showDialog<Result>(
   title: string,
-  renderContent: (close: (result: Result) => void) => ReactNode,
+  renderContent: (closeDialog: (result: Result) => void) => ReactNode,
 ): Promise<Result | undefined> {
   const dialog = document.body.appendChild(document.createElement('dialog'));
   dialog.className = 'system-dialog';
@@ -15,18 +15,18 @@ export function showDialog<Result>(
   const root = createRoot(dialog);
 
   return new Promise((resolve) => {
-    function close(result?: Result): void {
+    function closeDialog(result?: Result): void {
       root.unmount();
       dialog.remove();
       resolve(result);
     }
 
-    dialog.addEventListener('cancel', () => close());
+    dialog.addEventListener('cancel', () => closeDialog());
     root.render(
       <>
         <h2>{title}</h2>
-        {renderContent(close)}
-        <button onClick={() => close()}>Close dialog</button>
+        {renderContent(closeDialog)}
+        <button onClick={() => closeDialog()}>Close dialog</button>
       </>,
     );
     dialog.showModal();

@@ -2,8 +2,8 @@
 export interface ImageStore {
   /** Returns a URI that an image view can load, or null when `imageKey` is not stored. */
   findUri(imageKey: string): string | null;
-  /** Copies a temporary file, such as the PhotoPicker's result, and may delete the source. */
-  copyImage(imageKey: string, sourceUri: string): Promise<void>;
+  /** Stores a temporary file, such as the PhotoPicker's result, and may delete the source. */
+  importImage(imageKey: string, sourceUri: string): Promise<void>;
   writeImage(imageKey: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   readImage(imageKey: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Does nothing when `imageKey` is not stored. */

@@ -47,12 +47,12 @@ export class ImageCache {
     return this.urisByKey.get(imageKey) ?? null;
   }
 
-  /** Copies a picked photo to permanent storage. Sync uploads it once a row has the returned key. */
+  /** Puts a picked photo in permanent storage. Sync uploads it once a row has the returned key. */
   async storePhoto(kind: UploadKind, sourceUri: string): Promise<string> {
     const { userId, imageStore } = this.dependencies;
     const imageKey = formatUploadKey({ userId, kind, id: createId() });
     this.indexPhoto(imageKey);
-    await imageStore.copyImage(imageKey, sourceUri);
+    await imageStore.importImage(imageKey, sourceUri);
     this.invalidateUri(imageKey);
     return imageKey;
   }

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import type { ImageStore, ImageStores } from '../../src/platform/image-store';
 
-/** `findUri` returns `memory://<imageKey>`. `copyImage` reads a `file:` or base64 `data:` URI. */
+/** `findUri` returns `memory://<imageKey>`. `importImage` reads a `file:` or base64 `data:` URI. */
 export class MemoryImageStores implements ImageStores {
   private readonly imagesByUserId = new Map<string, Map<string, Uint8Array<ArrayBuffer>>>();
 
@@ -11,7 +11,7 @@ export class MemoryImageStores implements ImageStores {
     this.imagesByUserId.set(userId, images);
     return {
       findUri: (imageKey) => (images.has(imageKey) ? `memory://${imageKey}` : null),
-      async copyImage(imageKey, sourceUri) {
+      async importImage(imageKey, sourceUri) {
         images.set(imageKey, new Uint8Array(await readSource(sourceUri)));
       },
       async writeImage(imageKey, bytes) {

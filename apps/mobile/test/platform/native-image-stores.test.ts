@@ -23,7 +23,7 @@ it('keeps a copied image after its temporary source is deleted', async () => {
   const store = await stores.openImageStore('user-1');
   contentsByUri.set('file:///cache/picked.jpg', bytes);
 
-  await store.copyImage(imageKey, 'file:///cache/picked.jpg');
+  await store.importImage(imageKey, 'file:///cache/picked.jpg');
   contentsByUri.delete('file:///cache/picked.jpg');
 
   expect(await store.readImage(imageKey)).toEqual(bytes);
@@ -32,7 +32,7 @@ it('keeps a copied image after its temporary source is deleted', async () => {
 it('leaves no copy of a photo after the store is deleted', async () => {
   const store = await stores.openImageStore('user-1');
   contentsByUri.set('file:///cache/picked.jpg', bytes);
-  await store.copyImage(imageKey, 'file:///cache/picked.jpg');
+  await store.importImage(imageKey, 'file:///cache/picked.jpg');
 
   await stores.deleteImageStore('user-1');
 

@@ -13,7 +13,7 @@ import { spawnScript } from '../support/spawn-script';
 const test = serverTest.extend('instance', async ({ storage }, { onCleanup }) => {
   const scriptUrl = new URL('serve-stalling-instance.ts', import.meta.url);
   const script = await spawnScript(scriptUrl, [JSON.stringify(storage)]);
-  const kill = () => script.terminate('SIGKILL');
+  const kill = () => script.terminateProcess('SIGKILL');
   onCleanup(kill);
   return { url: script.firstLine, kill };
 });

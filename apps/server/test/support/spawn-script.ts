@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 export interface RunningScript {
   firstLine: string;
   /** Sends `signal` and resolves with the exit code. */
-  terminate(signal: NodeJS.Signals): Promise<ChildProcess['exitCode']>;
+  terminateProcess(signal: NodeJS.Signals): Promise<ChildProcess['exitCode']>;
 }
 
 /** Runs a TypeScript file in a child process and resolves when it prints its first line. */
@@ -23,12 +23,13 @@ export async function spawnScript(
   );
   const exit = once(child, 'exit');
 
-  async function terminate(signal: NodeJS.Signals) {
+  async function terminateProcess(signal: NodeJS.Signals) {
     child.kill(signal);
     await exit;
     return child.exitCode;
   }
 
-  for await (const firstLine of createInterface(child.stdout)) return { firstLine, terminate };
+  for await (const firstLine of createInterface(child.stdout))
+    return { firstLine, terminateProcess };
   throw new Error(`${scriptUrl.href} exited without printing a line`);
 }

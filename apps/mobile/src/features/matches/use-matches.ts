@@ -6,7 +6,7 @@ import { useAccount, usePlan } from '../../account';
 
 const subscribeToNothing = (): (() => void) => () => undefined;
 
-/** Matches `items` and the device's Parts Box. While the screen is not focused, it does no work. */
+/** Matches `items` and the device's Parts Box. An unfocused screen sends no request. */
 export function useMatches(
   items: MatchItem[],
   filters: MatchFilters,

@@ -14,7 +14,7 @@ interface PhotoPickerState {
   clearFailure: () => void;
 }
 
-/** Picks a photo, copies it to permanent storage and passes its key to `onPhotoStored`. */
+/** Picks a photo, puts it in permanent storage and passes its key to `onPhotoStored`. */
 export function usePhotoPicker(
   kind: UploadKind,
   onPhotoStored: (imageKey: string) => void,

@@ -29,7 +29,7 @@ function createImageStore(directory: Directory): ImageStore {
     },
 
     // A move leaves no photo in the cache directory, which outlives the account.
-    copyImage: (imageKey, sourceUri) =>
+    importImage: (imageKey, sourceUri) =>
       new File(sourceUri).move(getFile(imageKey), { overwrite: true }),
 
     async writeImage(imageKey, bytes) {
